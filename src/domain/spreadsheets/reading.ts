@@ -1,0 +1,134 @@
+import type { Day } from '../days/day';
+import type { MoneyFormat } from '../money/moneyFormat';
+import type { DecimalMark } from '../money/parseAmount';
+import { decimalMarksOf } from './amountCells';
+import { dayOrdersOf, type DayOrder } from './dayCells';
+import { NON_CASH_FIELDS, type Field, type MainField } from './headings';
+import { matchColumns, type ColumnChoices, type Columns } from './matchColumns';
+import { knownMeaning, wordKey, type PaidMeaning } from './paidWords';
+import { columnOf, isBlank, type Table } from './table';
+
+export interface Surroundings {
+  locale: string;
+  money: MoneyFormat;
+  today: Day;
+}
+
+/** What the owner has settled. Orders and marks are by column. */
+export interface Answers {
+  columns: ColumnChoices;
+  orders: Readonly<Record<number, DayOrder>>;
+  marks: Readonly<Record<number, DecimalMark>>;
+  words: ReadonlyMap<string, PaidMeaning>;
+}
+
+export const NO_ANSWERS: Answers = { columns: {}, orders: {}, marks: {}, words: new Map() };
+
+/** Something that the file itself does not settle. */
+export type Doubt = { isAnswered: boolean } & (
+  | { kind: 'column'; field: MainField }
+  | { kind: 'order'; column: number; example: string; orders: DayOrder[] }
+  | { kind: 'mark'; column: number; example: string }
+  | { kind: 'word'; column: number; word: string }
+);
+
+/** How a whole file is read. Nothing is decided cell by cell. */
+export interface Reading extends Omit<Answers, 'columns'> {
+  columns: Columns;
+  doubts: Doubt[];
+}
+
+const MOST_WORDS_ASKED = 12;
+
+export function decideReading(table: Table, answers: Answers, { locale, money }: Surroundings): Reading {
+  const columns = matchColumns(table, answers.columns, locale);
+  const present = (fields: readonly Field[]): number[] => fields.flatMap((field) => columns[field] ?? []);
+  const needed: MainField[] = [columns.project === undefined ? 'client' : 'project', 'amount', 'dueDate'];
+  const doubts: Doubt[] = needed
+    .filter((field) => columns[field] === undefined)
+    .map((field) => ({ kind: 'column', field, isAnswered: false }));
+
+  const orders = decideOrders(table, present(['dueDate', 'receivedOn']), answers, locale, doubts);
+  const marks = decideMarks(
+    table,
+    present(['amount', 'received', 'balance', ...NON_CASH_FIELDS]),
+    answers,
+    money,
+    doubts,
+  );
+  return {
+    columns,
+    orders,
+    marks,
+    words: answers.words,
+    doubts: [...doubts, ...wordDoubts(table, columns, answers)],
+  };
+}
+
+/** What all the columns that settle the matter agree on. */
+function agreed<Choice>(candidates: readonly Choice[][]): Choice | undefined {
+  const settled = new Set(candidates.filter((choices) => choices.length === 1).flat());
+  return settled.size === 1 ? [...settled][0] : undefined;
+}
+
+function decideOrders(
+  table: Table,
+  columns: readonly number[],
+  answers: Answers,
+  locale: string,
+  doubts: Doubt[],
+): Reading['orders'] {
+  const found = columns.map((column) => ({ column, ...dayOrdersOf(columnOf(table, column), locale) }));
+  const ofFile = agreed(found.map(({ orders }) => orders));
+  const decided: Record<number, DayOrder> = {};
+
+  for (const { column, orders, example } of found) {
+    const hinted = [ofFile, ...Object.values(decided)].find((order) => order && orders.includes(order));
+    const order = example ? (hinted ?? answers.orders[column]) : orders[0];
+    if (example && !hinted)
+      doubts.push({ kind: 'order', column, example, orders, isAnswered: order !== undefined });
+    if (order) decided[column] = order;
+    else if (example) break;
+  }
+  return decided;
+}
+
+function decideMarks(
+  table: Table,
+  columns: readonly number[],
+  answers: Answers,
+  money: MoneyFormat,
+  doubts: Doubt[],
+): Reading['marks'] {
+  const found = columns.map((column) => ({ column, ...decimalMarksOf(columnOf(table, column)) }));
+  const ofFile = agreed(found.map(({ marks }) => marks));
+  const decided: Record<number, DecimalMark> = {};
+
+  for (const { column, marks, doubt } of found) {
+    // As when typing: three digits after a mark that is not the locale's decimal mark are a group.
+    const ofLocale =
+      doubt && doubt.mark !== money.decimalMark && money.digits < 3 ? money.decimalMark : undefined;
+    const evident = marks.length > 1 ? undefined : (marks[0] ?? (doubt && (ofFile ?? ofLocale)));
+    const mark = evident ?? answers.marks[column];
+    if (doubt && !evident)
+      doubts.push({ kind: 'mark', column, example: doubt.cell, isAnswered: mark !== undefined });
+    if (mark) decided[column] = mark;
+  }
+  return decided;
+}
+
+function wordDoubts(table: Table, { paid: column, dueDate }: Columns, answers: Answers): Doubt[] {
+  if (column === undefined || dueDate === undefined) return [];
+  // Totals lines and repeated headings have no say.
+  const rows = table.rows.filter(
+    ({ cells }) => !isBlank(cells[dueDate] ?? '') && cells[dueDate] !== table.headings[dueDate],
+  );
+  const unknown = new Map(
+    columnOf({ ...table, rows }, column)
+      .filter((cell) => !knownMeaning(cell))
+      .map((cell) => [wordKey(cell), cell]),
+  );
+  return [...unknown]
+    .slice(0, answers.words.size + MOST_WORDS_ASKED)
+    .map(([key, word]) => ({ kind: 'word', column, word, isAnswered: answers.words.has(key) }));
+}
