@@ -1,0 +1,18 @@
+import type { StoredDocument } from '@/domain/ledger/document';
+
+export type Loaded =
+  { kind: 'found'; document: StoredDocument } | { kind: 'empty' } | { kind: 'unreadable' | 'gone' | 'newer' };
+
+/** One JSON document: loaded whole, and saved all or nothing. */
+export interface Repo {
+  load(): Promise<Loaded>;
+  /** Rejects, and changes nothing, unless the last load was `found` or `empty`. */
+  save(document: StoredDocument): Promise<void>;
+  /** Saves over a document that could not be loaded, and keeps that one aside. */
+  recover(document: StoredDocument): Promise<void>;
+  /** Saves, and removes everything that was kept aside. */
+  wipe(document: StoredDocument): Promise<void>;
+}
+
+/** Another browser tab saved since this one loaded. */
+export class ChangedElsewhere extends Error {}

@@ -1,0 +1,27 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { randomUUID } from 'expo-crypto';
+import { getLocales } from 'expo-localization';
+import type { Services } from '../Services';
+import { currencyOf } from './currencyOf';
+import { createFiles } from './files';
+import { haptic } from './haptic';
+import { createNotifier } from './notifier';
+import { createPagedRepo } from './repo/pagedRepo';
+import { createWidgetHost } from './widgetHost';
+
+/** `space` names the storage, so that sample data can be kept apart from real data. */
+export function deviceServices(space: string): Omit<Services, 'billing'> {
+  return {
+    repo: createPagedRepo(AsyncStorage, space, randomUUID),
+    notifier: createNotifier(),
+    widgetHost: createWidgetHost(space),
+    files: createFiles(space),
+    locale() {
+      const [locale] = getLocales();
+      return { tag: locale.languageTag, currency: currencyOf(locale) };
+    },
+    now: () => new Date(),
+    newId: randomUUID,
+    haptic,
+  };
+}

@@ -1,0 +1,44 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import type { Files } from '../Files';
+import { takePhoto } from './takePhoto';
+import { createVault } from './vault';
+
+export function createFiles(space: string): Files {
+  const downloads: string[] = [];
+  return {
+    vault: createVault(space),
+    takePhoto,
+    async choose() {
+      const file = (await getDocumentAsync({ base64: false })).assets?.[0]?.file;
+      return (
+        file && {
+          name: file.name,
+          size: file.size,
+          bytes: async () => new Uint8Array(await file.arrayBuffer()),
+        }
+      );
+    },
+    async startExport(name, type) {
+      const parts: string[] = [];
+      return {
+        append: async (text) => void parts.push(text),
+        async share() {
+          const href = URL.createObjectURL(
+            new Blob(parts, { type: type === 'csv' ? 'text/csv' : 'application/json' }),
+          );
+          downloads.push(href);
+          Object.assign(document.createElement('a'), { href, download: name }).click();
+        },
+      };
+    },
+    clearCache: async () => downloads.splice(0).forEach((href) => URL.revokeObjectURL(href)),
+    async shareText(text) {
+      if (typeof navigator.share !== 'function')
+        return navigator.clipboard.writeText(text).then(() => 'copied');
+      await navigator.share({ text }).catch((error: Error) => {
+        if (error.name !== 'AbortError') throw error;
+      });
+      return 'shared';
+    },
+  };
+}

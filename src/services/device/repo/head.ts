@@ -1,0 +1,34 @@
+import { SCHEMA_VERSION, type DeviceState } from '@/domain/ledger/document';
+import { shapeFlaw } from '@/domain/ledger/flaw';
+import { DEVICE_SHAPE } from '@/domain/ledger/shapes';
+
+/** The one value whose write commits a save. */
+export interface Head {
+  schemaVersion: number;
+  revision: string;
+  settings: unknown;
+  device: DeviceState;
+  /** The page names of each shelf, in order. */
+  shelves: string[][];
+  /** Keys of a document that could not be read, which no sweep may touch. */
+  kept: string[];
+}
+
+// On iOS a value that shrinks to 1,024 characters or fewer moves between files, which is not atomic.
+const LEAST_LENGTH = 1025;
+
+export function writeHead(head: Omit<Head, 'schemaVersion'>): string {
+  return JSON.stringify({ schemaVersion: SCHEMA_VERSION, ...head }).padEnd(LEAST_LENGTH);
+}
+
+/** Throws if the head is damaged. */
+export function readHead(text: string): Head | 'newer' {
+  const head = JSON.parse(text) as Head;
+  if (head.schemaVersion > SCHEMA_VERSION) return 'newer';
+  const flaw =
+    head.schemaVersion === SCHEMA_VERSION && Array.isArray(head.kept)
+      ? shapeFlaw(head.device, DEVICE_SHAPE)
+      : 'Not a head';
+  if (flaw) throw new Error(flaw);
+  return head;
+}

@@ -1,0 +1,65 @@
+import type { Ledger } from '@/domain/ledger/types';
+import type { Books, Failed, Saved } from './books';
+import type { PhotoShelf } from './photoShelf';
+import type { Queue } from './queue';
+import type { SafetyCopy } from './safetyCopy';
+
+/** Long enough to stay off the save path, and to serve a burst of changes with one copy. */
+const REFRESH_AFTER_MS = 2000;
+
+export interface Safekeeping {
+  refreshSoon(): void;
+  /** Renews the safety copy and sweeps unused photos. It never rejects. */
+  refresh(): Promise<void>;
+  /** Rejects if files were left behind. */
+  deleteEverything(): Promise<Saved | Failed>;
+}
+
+export function createSafekeeping(
+  books: Books,
+  safetyCopy: SafetyCopy,
+  photos: PhotoShelf,
+  fileQueue: Queue,
+): Safekeeping {
+  const { state, services } = books;
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  let copied: Ledger | undefined;
+
+  const refresh = (): Promise<void> => {
+    clearTimeout(timer);
+    timer = undefined;
+    return fileQueue(async () => {
+      const { phase, ledger } = state.getState();
+      if (phase !== 'ready' || ledger === copied) return;
+      const isWorthCopying = ledger.bundles.length > 0 || (await safetyCopy.exists());
+      await photos.sweep(
+        isWorthCopying ? await safetyCopy.write(ledger, services.now().toISOString()) : new Set(),
+      );
+      copied = ledger;
+    }).catch(() => undefined);
+  };
+  const refreshSoon = (): void => {
+    timer ??= setTimeout(refresh, REFRESH_AFTER_MS);
+  };
+
+  return {
+    refresh,
+    refreshSoon,
+    // In the file queue, so that no write under way can come after it.
+    deleteEverything: () =>
+      fileQueue(async () => {
+        // The copy goes first: if the app is cut off here, it is simply made again from the ledger.
+        copied = undefined;
+        refreshSoon();
+        await safetyCopy.remove();
+        const wiped = await books.wipe();
+        if (wiped.kind === 'saved')
+          await Promise.all([
+            photos.sweep(new Set()),
+            services.files.clearCache(),
+            services.notifier.dismissAll(),
+          ]);
+        return wiped;
+      }),
+  };
+}
