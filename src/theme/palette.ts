@@ -19,6 +19,8 @@ export interface Palette extends Record<Tone, Hex> {
   idleTab: Hex;
   star: Hex;
   scrim: Hex;
+  /** Behind the widget previews. */
+  wallpaper: Hex;
   wash: Record<Tone, Hex>;
 }
 
@@ -37,6 +39,7 @@ export const LIGHT: Palette = {
   onBar: '#FFFFFF',
   idleTab: '#CFCEC5',
   star: '#D99A00',
+  wallpaper: '#2C4741',
   scrim: '#0E100E8C',
   green: '#00703C',
   red: '#B9231F',

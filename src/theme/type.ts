@@ -35,6 +35,8 @@ export const TYPE = {
   body: style(FONTS.medium, 14, 20),
   badge: style(FONTS.bold, 12, 17),
   small: style(FONTS.medium, 12, 17),
+  // These two keep their size, because they stand in a fixed grid.
+  axis: { fontFamily: FONTS.medium, fontSize: 12, lineHeight: 16 },
   tab: { fontFamily: FONTS.medium, fontSize: 11, lineHeight: 15 },
 } satisfies Record<string, TypeStyle>;
 

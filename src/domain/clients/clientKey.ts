@@ -1,6 +1,6 @@
 import type { Bundle, Ledger, Project } from '../ledger/types';
 import { memoiseOn } from '../memoise';
-import { tidy } from '../text/searchText';
+import { matcherFor, searchText, tidy } from '../text/searchText';
 
 /** Clients match ignoring letter case and spare spaces. The empty key matches nobody. */
 export function clientKey(name: string | undefined): string {
@@ -21,10 +21,15 @@ export function bundlesSharingMoney(ledger: Ledger, project: Project): Bundle[] 
 }
 
 /** Each client once, as last spelled, the latest first. */
-export const clientNames = memoiseOn((ledger: Ledger): string[] => {
+const clientNames = memoiseOn((ledger: Ledger): string[] => {
   const names = new Map<string, string>();
   for (const { project } of ledger.bundles.slice().reverse()) {
     if (project.client && !names.has(clientKeyOf(project))) names.set(clientKeyOf(project), project.client);
   }
   return [...names.values()];
 });
+
+export function findClientNames(ledger: Ledger, query: string): string[] {
+  const matches = matcherFor(query);
+  return matches ? clientNames(ledger).filter((name) => matches(searchText(name))) : clientNames(ledger);
+}

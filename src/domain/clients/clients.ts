@@ -1,7 +1,7 @@
 import { daysBetween, type Day } from '../days/day';
 import { isWithin, wholeYear, yearOf } from '../days/period';
 import { accept, ask, refuse, type Command } from '../ledger/command';
-import { lineFits, unless } from '../ledger/refusals';
+import { lineFits, unless, type Verdict } from '../ledger/refusals';
 import type { Bundle, Ledger } from '../ledger/types';
 import { compare, groupBy } from '../lists';
 import { memoiseOn } from '../memoise';
@@ -73,12 +73,16 @@ export const usualDaysLate = memoiseOn((client: Client): number | undefined => {
   return low === undefined || high === undefined ? undefined : Math.round((low + high) / 2);
 });
 
+export function clientNameIsValid(name: string): Verdict {
+  return unless(tidy(name) !== '', 'nameMissing') ?? lineFits(tidy(name));
+}
+
 /** Renames a client on every project. Taking another client's name merges the two. */
 export function renameClient(from: string, to: string): Command {
   return (ledger, context) => {
     const name = tidy(to);
     const client = findClient(ledger, from, context.today);
-    const invalid = unless(name !== '', 'nameMissing') ?? lineFits(name);
+    const invalid = clientNameIsValid(name);
     if (!client || invalid) return refuse(invalid ?? 'missing');
 
     const other = findClient(ledger, name, context.today);

@@ -11,7 +11,7 @@ export interface KnockOn {
 
 export interface Overpayment {
   excess: Minor;
-  cause: { kind: 'receipt'; entered: Minor } | { kind: 'loweredDue' };
+  cause: { kind: 'receipt'; entered: Minor } | { kind: 'lumpSum' } | { kind: 'loweredDue' };
   /** The overpaid dues, each with the amount that would make it match. */
   dues: { account: Account; raisedTo: Minor }[];
   /** The client's other dues after taking the excess, and what would remain as credit. */

@@ -34,3 +34,9 @@ function plainCharacter(character: string): string {
 export function plainNumerals(text: string): string {
   return Array.from(text, plainCharacter).join('').trim();
 }
+
+/** A typed whole number, or NaN. */
+export function parseCount(text: string): number {
+  const plain = plainNumerals(text);
+  return /^\d{1,6}$/.test(plain) ? Number(plain) : NaN;
+}

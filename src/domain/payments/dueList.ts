@@ -68,3 +68,9 @@ export function openFirst(a: Account, b: Account): number {
 }
 
 export const duesOfProject = memoiseOn((bundle: Bundle) => accountsOf(bundle).all.slice().sort(openFirst));
+
+/** The due that money is most likely for: a project's oldest open one, or the only one open at all. */
+export function likelyDue(ledger: Ledger, projectId: string | undefined): Account | undefined {
+  const open = bundlesMatching(ledger, { projectId }).flatMap((bundle) => accountsOf(bundle).open);
+  return projectId || open.length === 1 ? open.sort(oldestFirst)[0] : undefined;
+}

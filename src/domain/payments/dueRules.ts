@@ -1,5 +1,5 @@
 import { amountInRange, dayExists, lineFits, notesFit, unless, type Verdict } from '../ledger/refusals';
-import type { Ledger, PaymentDue } from '../ledger/types';
+import type { Bundle, Ledger, PaymentDue } from '../ledger/types';
 import { tidy } from '../text/searchText';
 
 export type DueTerms = Pick<PaymentDue, 'label' | 'amount' | 'dueDate' | 'notes'>;
@@ -15,4 +15,9 @@ export function termsAreValid(terms: DueTerms, ledger: Ledger): Verdict {
     dayExists(terms.dueDate) ??
     notesFit(terms.notes)
   );
+}
+
+/** A label that will do for a project's next due. */
+export function nextLabel(bundle: Bundle | undefined): string {
+  return bundle?.dues.length ? `Payment ${bundle.dues.length + 1}` : 'Payment';
 }

@@ -2,7 +2,7 @@ import { plusDays, plusMonths, type Day } from '../days/day';
 import { findBundle } from '../ledger/bundles';
 import { refuse, type Command } from '../ledger/command';
 import { isWholeBetween, LIMITS } from '../ledger/limits';
-import type { Refusal } from '../ledger/refusals';
+import { unless, type Refusal, type Verdict } from '../ledger/refusals';
 import type { Interval } from '../ledger/types';
 import { sumOf, WHOLE, type BasisPoints, type Minor } from '../money/amount';
 import { splitByWeight } from '../money/shares';
@@ -29,6 +29,10 @@ export type Plan =
       firstDate: Day;
     };
 
+export function countIsValid(count: number): Verdict {
+  return unless(isWholeBetween(count, 2, LIMITS.duesInPlan), 'badCount');
+}
+
 /** The dues that a plan would add, or why it can't. */
 export function duesOfPlan(plan: Plan): DueTerms[] | Refusal {
   const dues = plan.kind === 'stages' ? stagedDues(plan) : repeatedDues(plan);
@@ -51,20 +55,18 @@ function repeatedDues({
   interval,
   firstDate,
 }: Exclude<Plan, { kind: 'stages' }>): DueTerms[] | Refusal {
-  if (!isWholeBetween(count, 2, LIMITS.duesInPlan)) return 'badCount';
+  const invalid = countIsValid(count) ?? labelIsValid(label);
+  if (invalid) return invalid;
   const amounts =
     kind === 'retainer'
       ? Array<Minor>(count).fill(amount)
       : splitByWeight(amount, Array<number>(count).fill(1));
-  return (
-    labelIsValid(label) ??
-    amounts.map((share, at) => ({
-      label: `${tidy(label)} ${at + 1} of ${count}`,
-      amount: share,
-      // Counted from the first date, so that the 31st comes back after a short month.
-      dueDate: interval === 'month' ? plusMonths(firstDate, at) : plusDays(firstDate, 7 * at),
-    }))
-  );
+  return amounts.map((share, at) => ({
+    label: `${tidy(label)} ${at + 1} of ${count}`,
+    amount: share,
+    // Counted from the first date, so that the 31st comes back after a short month.
+    dueDate: interval === 'month' ? plusMonths(firstDate, at) : plusDays(firstDate, 7 * at),
+  }));
 }
 
 export function addPlan(projectId: string, plan: Plan): Command {

@@ -5,6 +5,7 @@ import { ask, refuse, type Command, type Context } from '../ledger/command';
 import { amountInRange, dayHasCome, lineFits, unless, type Verdict } from '../ledger/refusals';
 import type { Ledger, Method, Receipt } from '../ledger/types';
 import { withoutRecord } from '../lists';
+import { memoiseOn } from '../memoise';
 import { totalOf, type Minor } from '../money/amount';
 import { tidy } from '../text/searchText';
 import { findAccount } from './account';
@@ -59,7 +60,10 @@ export function savePayment(input: PaymentInput): Command {
       receiptId: receipt.id,
       otherCredit: otherCredits[at] ?? 0,
     }));
-    return conclude(draft, context, { cause: { kind: 'receipt', entered }, dues });
+    return conclude(draft, context, {
+      cause: dues.length > 1 ? { kind: 'lumpSum' } : { kind: 'receipt', entered },
+      dues,
+    });
   };
 }
 
@@ -84,7 +88,11 @@ export function deletePayment(receiptId: string): Command {
 }
 
 /** The books as if that payment, with its tax and fee, had never been entered. */
-export function draftWithout(ledger: Ledger, payment: Payment | undefined): Draft {
+export const ledgerWithout = memoiseOn((ledger: Ledger, receiptId: string) =>
+  draftWithout(ledger, findPayment(ledger, receiptId)).toLedger(),
+);
+
+function draftWithout(ledger: Ledger, payment: Payment | undefined): Draft {
   const draft = new Draft(ledger);
   for (const { receipt } of payment?.shares ?? []) {
     const records = draft.open(receipt.paymentDueId);

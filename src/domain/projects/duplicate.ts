@@ -7,8 +7,23 @@ import { groupBy } from '../lists';
 import { createProject, type NewProject } from './commands';
 
 /** Where a day of the original falls in a copy that starts on `startDate`. */
-export function shiftToStart(original: Project, startDate: Day, day: Day): Day {
+function shiftToStart(original: Project, startDate: Day, day: Day): Day {
   return plusDays(day, daysBetween(original.startDate ?? dayAt(original.createdAt), startDate));
+}
+
+/** What a copy starts from: the same terms, and none of the progress. */
+export function copyFields(original: Project, startDate: Day): NewProject {
+  const { name, client, contractValue, isKey, notes, reminderOffsetsDays, deadline } = original;
+  return {
+    name,
+    client,
+    contractValue,
+    isKey,
+    notes,
+    reminderOffsetsDays,
+    startDate,
+    deadline: deadline && shiftToStart(original, startDate, deadline),
+  };
 }
 
 /** A new project with the original's milestones and dues. Receipts and history stay behind. */

@@ -1,8 +1,8 @@
 import { dateOf, dayAt, type Day } from '../days/day';
 import { bareBundle, findBundle, withBundle } from '../ledger/bundles';
 import { accept, refuse, type Command, type Context } from '../ledger/command';
-import { dayHasCome, notesFit, unless } from '../ledger/refusals';
-import type { Bundle, ProgressChange, Project } from '../ledger/types';
+import { dayHasCome, notesFit, unless, type Verdict } from '../ledger/refusals';
+import type { Bundle, ProgressChange, Project, StatusChange } from '../ledger/types';
 import { withRecord } from '../lists';
 
 export interface ChangeNotes {
@@ -84,6 +84,12 @@ export function correctableDays(
   return { from: earlier && dayAt(earlier.at), to: later ? dayAt(later.at) : today };
 }
 
+export function dayFitsHistory(bundle: Bundle, change: StatusChange, day: Day, today: Day): Verdict {
+  if (day === dayAt(change.at)) return undefined;
+  const { from = day, to } = correctableDays(bundle, change.id, today);
+  return dayHasCome(day, today) ?? unless(day >= from && day <= to, 'outsideNeighbours');
+}
+
 export function correctStatusChange(
   projectId: string,
   changeId: string,
@@ -97,13 +103,8 @@ export function correctStatusChange(
 
     const { day } = correction;
     const note = correction.note?.trim() || undefined;
-    const { from = day, to } = correctableDays(bundle, changeId, context.today);
     const isMoved = day !== dayAt(change.at);
-    const invalid =
-      notesFit(note) ??
-      (isMoved
-        ? (dayHasCome(day, context.today) ?? unless(day >= from && day <= to, 'outsideNeighbours'))
-        : undefined);
+    const invalid = notesFit(note) ?? dayFitsHistory(bundle, change, day, context.today);
     if (invalid) return refuse(invalid);
 
     const latest = bundle.statusChanges[position + 1]?.at ?? context.now;

@@ -1,6 +1,6 @@
 import { findBundle, withBundle } from '../ledger/bundles';
 import { accept, refuse, type Command, type Context, type Outcome } from '../ledger/command';
-import { dayExists, lineFits, unless } from '../ledger/refusals';
+import { dayExists, lineFits, unless, type Verdict } from '../ledger/refusals';
 import type { Bundle, Ledger, Milestone } from '../ledger/types';
 import { withoutRecord, withRecord } from '../lists';
 import { accountsOf } from '../payments/account';
@@ -8,6 +8,10 @@ import { tidy } from '../text/searchText';
 import { changeProject } from './commands';
 
 type MilestoneRef = Pick<Milestone, 'id' | 'projectId'>;
+
+export function titleIsValid(title: string): Verdict {
+  return unless(tidy(title) !== '', 'titleMissing') ?? lineFits(tidy(title));
+}
 
 export function saveMilestone({
   id,
@@ -20,7 +24,7 @@ export function saveMilestone({
     const bundle = findBundle(ledger, projectId);
     if (!bundle || (paymentDueId && !accountsOf(bundle).byId.has(paymentDueId))) return refuse('missing');
     const title = tidy(input.title);
-    const invalid = unless(title !== '', 'titleMissing') ?? lineFits(title) ?? dayExists(date);
+    const invalid = titleIsValid(title) ?? dayExists(date);
     if (invalid) return refuse(invalid);
 
     const doneAt = bundle.milestones.find((milestone) => milestone.id === id)?.doneAt;

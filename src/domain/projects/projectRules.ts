@@ -15,6 +15,10 @@ export function tidyProject(project: Project): Project {
   };
 }
 
+export function nameIsValid(name: string): Verdict {
+  return unless(tidy(name) !== '', 'nameMissing') ?? unless(fitsIn(tidy(name), LIMITS.name), 'nameTooLong');
+}
+
 export function deadlineFollowsStart({
   startDate,
   deadline,
@@ -24,8 +28,7 @@ export function deadlineFollowsStart({
 
 export function projectIsValid(project: Project, ledger: Ledger): Verdict {
   return (
-    unless(project.name !== '', 'nameMissing') ??
-    unless(fitsIn(project.name, LIMITS.name), 'nameTooLong') ??
+    nameIsValid(project.name) ??
     lineFits(project.client) ??
     notesFit(project.notes) ??
     dayExists(project.startDate) ??

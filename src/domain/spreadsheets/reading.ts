@@ -1,9 +1,10 @@
 import type { Day } from '../days/day';
 import type { MoneyFormat } from '../money/moneyFormat';
 import type { DecimalMark } from '../money/parseAmount';
+import { quote } from '../text/phrases';
 import { decimalMarksOf } from './amountCells';
 import { dayOrdersOf, type DayOrder } from './dayCells';
-import { NON_CASH_FIELDS, type Field, type MainField } from './headings';
+import { FIELD_NAMES, NON_CASH_FIELDS, type Field, type MainField } from './headings';
 import { matchColumns, type ColumnChoices, type Columns } from './matchColumns';
 import { knownMeaning, wordKey, type PaidMeaning } from './paidWords';
 import { columnOf, isBlank, type Table } from './table';
@@ -131,4 +132,13 @@ function wordDoubts(table: Table, { paid: column, dueDate }: Columns, answers: A
   return [...unknown]
     .slice(0, answers.words.size + MOST_WORDS_ASKED)
     .map(([key, word]) => ({ kind: 'word', column, word, isAnswered: answers.words.has(key) }));
+}
+
+export function describeDoubt(doubt: Doubt, { headings }: Table): string {
+  if (doubt.kind === 'column') return `Which column holds the ${FIELD_NAMES[doubt.field].toLowerCase()}?`;
+  const under = `under ${quote(headings[doubt.column] ?? '')}`;
+  if (doubt.kind === 'word') return `What does ${quote(doubt.word)} ${under} mean?`;
+  return doubt.kind === 'order'
+    ? `In which order are the day and month of ${quote(doubt.example)} ${under}?`
+    : `Which is the decimal mark for ${quote(doubt.example)} ${under}?`;
 }

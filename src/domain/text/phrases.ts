@@ -16,3 +16,8 @@ export function capitalise(text: string): string {
 export function quote(text: string): string {
   return `“${text.length > 40 ? `${text.slice(0, 40)}…` : text}”`;
 }
+
+/** Facts on one line, leaving out those that do not apply. */
+export function facts(...parts: (string | false | undefined)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}

@@ -74,13 +74,11 @@ function figures(snapshot: WidgetSnapshot, size: WidgetSize, today: Day): Partia
     }));
 
   const keyRows = (from: number, to: number): WidgetRow[] =>
-    keyProjects
-      .slice(from, to)
-      .map((text, at) => ({
-        text,
-        detail: from + at === to - 1 && keyCount > to ? `+${keyCount - to}` : '',
-        mark: 'key',
-      }));
+    keyProjects.slice(from, to).map((text, at) => ({
+      text,
+      detail: from + at === to - 1 && keyCount > to ? `+${keyCount - to}` : '',
+      mark: 'key',
+    }));
   const totalRow: WidgetRow = { text: 'Total due', detail: totalText, mark: 'none' };
   const overdueRow: WidgetRow = {
     text: 'Overdue',

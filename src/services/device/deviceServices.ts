@@ -7,14 +7,12 @@ import { createFiles } from './files';
 import { haptic } from './haptic';
 import { createNotifier } from './notifier';
 import { createPagedRepo } from './repo/pagedRepo';
-import { createWidgetHost } from './widgetHost';
 
 /** `space` names the storage, so that sample data can be kept apart from real data. */
-export function deviceServices(space: string): Omit<Services, 'billing'> {
+export function deviceServices(space: string): Omit<Services, 'billing' | 'widgetHost'> {
   return {
     repo: createPagedRepo(AsyncStorage, space, randomUUID),
     notifier: createNotifier(),
-    widgetHost: createWidgetHost(space),
     files: createFiles(space),
     locale() {
       const [locale] = getLocales();

@@ -1,0 +1,90 @@
+import { useEffect, useRef, type ReactNode } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { MARGIN } from '@/theme/shape';
+import { usePalette } from '@/theme/usePalette';
+import { IconButton } from '../ui/IconButton';
+import { Inline } from '../ui/layout';
+import { Text } from '../ui/Text';
+
+interface SheetPanelProps {
+  title: string;
+  /** Without it, the sheet cannot be dragged away. */
+  close?(): void;
+  hasCloseButton?: boolean;
+  isTall?: boolean;
+  children: ReactNode;
+}
+
+const RISE = 48;
+const DRAG_TO_CLOSE = 80;
+// Reanimated skips it when the system asks for reduced motion.
+const SHORT = { duration: 180 };
+
+export function SheetPanel({ title, close, hasCloseButton, isTall, children }: SheetPanelProps): ReactNode {
+  const palette = usePalette();
+  const top = useRef<View>(null);
+  const drop = useSharedValue(RISE);
+  const position = useAnimatedStyle(() => ({ transform: [{ translateY: drop.get() }] }));
+
+  useEffect(() => {
+    drop.set(withTiming(0, SHORT));
+    if (Platform.OS === 'web' && !document.activeElement?.closest('[role=dialog]:not([inert] *)'))
+      top.current?.focus();
+  }, [drop]);
+
+  const drag = Gesture.Pan()
+    .runOnJS(true)
+    .activeOffsetY(8)
+    .onChange(({ translationY }) => drop.set(Math.max(translationY, 0)))
+    .onEnd(({ translationY }) =>
+      close && translationY > DRAG_TO_CLOSE ? close() : drop.set(withTiming(0, SHORT)),
+    );
+
+  return (
+    <Animated.View
+      role="dialog"
+      aria-modal
+      aria-label={title}
+      onAccessibilityEscape={() => close?.()}
+      style={[styles.panel, isTall && styles.tall, { backgroundColor: palette.page }, position]}
+    >
+      <GestureDetector gesture={drag}>
+        <View collapsable={false}>
+          <View ref={top} tabIndex={-1} style={styles.top}>
+            <View style={[styles.handle, { backgroundColor: palette.grey }]} />
+            <Inline>
+              <Text fill type="large" role="heading" aria-level={2} lines={4}>
+                {title}
+              </Text>
+              {close && hasCloseButton && <IconButton icon="close" label="Close" onPress={close} />}
+            </Inline>
+          </View>
+        </View>
+      </GestureDetector>
+      {children}
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { flexShrink: 1, borderTopLeftRadius: 28, borderTopRightRadius: 28 },
+  tall: { flex: 1 },
+  top: {
+    paddingLeft: MARGIN + 4,
+    paddingRight: MARGIN,
+    paddingBottom: 6,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 36,
+    height: 4,
+    borderRadius: 2,
+    marginTop: 10,
+    marginBottom: 14,
+    opacity: 0.35,
+  },
+});

@@ -1,0 +1,77 @@
+import type { ReactNode } from 'react';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig } from 'react-native-toast-message';
+import { DARK } from '@/theme/palette';
+import { MARGIN, RADIUS, SHADOW } from '@/theme/shape';
+import { usePalette } from '@/theme/usePalette';
+import { useRoom } from '@/theme/useRoom';
+import { Icon } from './Icon';
+import { Inline } from './layout';
+import { Text } from './Text';
+import { Touch } from './Touch';
+
+interface ToastContent {
+  text: string;
+  mark?: 'tick' | 'alarm';
+  onUndo?(): void;
+}
+
+/** Clear of the tab bar and of a pinned Save. */
+const ABOVE_BOTTOM = 88;
+
+export function showToast(content: ToastContent): void {
+  Toast.show({
+    type: 'note',
+    props: content,
+    visibilityTime: content.onUndo || content.mark === 'alarm' ? 7000 : 4000,
+  });
+  AccessibilityInfo.announceForAccessibility(content.text);
+}
+
+export function showFailure(text: string): void {
+  showToast({ text, mark: 'alarm' });
+}
+
+export function hideToast(): void {
+  Toast.hide();
+}
+
+function Note({ text, mark, onUndo }: ToastContent): ReactNode {
+  const palette = usePalette();
+  const { column } = useRoom();
+  return (
+    <Inline
+      role="alert"
+      gap={10}
+      style={[styles.note, { width: column - 2 * MARGIN, backgroundColor: palette.bar }]}
+    >
+      {mark && <Icon name={mark} color={mark === 'tick' ? DARK.green : DARK.red} />}
+      <Text fill color={palette.onBar} style={styles.text}>
+        {text}
+      </Text>
+      {onUndo && (
+        <Touch onPress={onUndo}>
+          <Text type="strong" color={DARK.green} align="right">
+            Undo
+          </Text>
+        </Touch>
+      )}
+    </Inline>
+  );
+}
+
+// The library keeps a hidden toast mounted, where its Undo could still be reached.
+const CONFIG: ToastConfig = {
+  note: ({ isVisible, props }) => isVisible && <Note {...(props as ToastContent)} />,
+};
+
+export function Toasts(): ReactNode {
+  const insets = useSafeAreaInsets();
+  return <Toast config={CONFIG} type="note" position="bottom" bottomOffset={insets.bottom + ABOVE_BOTTOM} />;
+}
+
+const styles = StyleSheet.create({
+  note: { minHeight: 52, paddingHorizontal: MARGIN, borderRadius: RADIUS.tile, boxShadow: SHADOW },
+  text: { paddingVertical: 10 },
+});

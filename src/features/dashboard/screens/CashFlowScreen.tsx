@@ -1,0 +1,71 @@
+import { useState, type ReactNode } from 'react';
+import { Group } from '@/components/ui/Card';
+import { ChipChoice } from '@/components/ui/Chip';
+import { useFormats } from '@/components/ui/formats';
+import { Stack } from '@/components/ui/layout';
+import { Row } from '@/components/ui/Row';
+import { Screen } from '@/components/ui/Screen';
+import { Section } from '@/components/ui/Section';
+import { Caption } from '@/components/ui/Text';
+import { activeYears, cashFlow, FLOWS, monthsView, weeksView, yearView } from '@/domain/summary/cashFlow';
+import { useGo } from '@/flows/useGo';
+import { useShownLedger } from '@/flows/useShownLedger';
+import { FlowRows, useBarSheet } from '../components/BarSheet';
+import { CashChart } from '../components/CashChart';
+
+type Span = 'weeks' | 'months' | number;
+
+const FLOW_TONES = { received: 'green', overdue: 'red', expected: 'grey' } as const;
+
+export function CashFlowScreen(): ReactNode {
+  const go = useGo();
+  const ledger = useShownLedger();
+  const { money, days, today } = useFormats();
+  const [span, setSpan] = useState<Span>('weeks');
+  const view =
+    span === 'weeks' ? weeksView(today, 12) : span === 'months' ? monthsView(today, 0, 12) : yearView(span);
+  const { bars, total } = cashFlow(ledger, view, today);
+  const showBar = useBarSheet(view.gathersOverdue);
+  const spans = [
+    { value: 'weeks' as Span, label: '12 weeks' },
+    { value: 'months' as Span, label: '12 months' },
+    ...activeYears(ledger, today).map((year) => ({ value: year, label: String(year) })),
+  ];
+
+  return (
+    <Screen title="Cash flow" onBack={go.back}>
+      <ChipChoice scrolls label="Time span" choices={spans} value={span} onChange={setSpan} />
+      <CashChart bars={bars} gathersOverdue={view.gathersOverdue} />
+      <Section title="Totals" aside={<Caption>{days.period(total.period)}</Caption>}>
+        <FlowRows
+          bar={total}
+          gathersOverdue={view.gathersOverdue}
+          onOpen={(params) => go.to('PaymentList', params)}
+        />
+      </Section>
+      <Section title={span === 'weeks' ? 'Week by week' : 'Month by month'}>
+        <Group>
+          {bars.map((bar) => {
+            const flows = FLOWS.filter((flow) => bar[flow] > 0);
+            const figures = flows.map((flow) => (
+              <Caption key={flow} tone={FLOW_TONES[flow]}>{`${money.format(bar[flow])} ${flow}`}</Caption>
+            ));
+            return (
+              <Row
+                key={bar.period.from}
+                title={days.period(bar.period)}
+                value={
+                  <Stack gap={0} align="flex-end">
+                    {flows.length > 0 ? figures : <Caption>Nothing</Caption>}
+                  </Stack>
+                }
+                trailing={null}
+                onPress={() => showBar(bar)}
+              />
+            );
+          })}
+        </Group>
+      </Section>
+    </Screen>
+  );
+}

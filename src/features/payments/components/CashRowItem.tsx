@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import { ClientTile } from '@/components/ClientTile';
+import { whoseDue } from '@/components/DueRow';
+import { Amount } from '@/components/ui/Amount';
+import { useFormats } from '@/components/ui/formats';
+import { Stack } from '@/components/ui/layout';
+import { Row } from '@/components/ui/Row';
+import { Caption } from '@/components/ui/Text';
+import { METHOD_NAMES } from '@/domain/ledger/words';
+import type { CashRow } from '@/domain/payments/receiptList';
+import { facts } from '@/domain/text/phrases';
+import { useGo } from '@/flows/useGo';
+
+export function CashRowItem({ row }: { row: CashRow }): ReactNode {
+  const go = useGo();
+  const { days } = useFormats();
+  const { due, project } = row.account;
+  const shares = row.kind === 'payment' ? row.payment.shares : [];
+  const isLumpSum = shares.length > 1;
+
+  return (
+    <Row
+      leading={<ClientTile name={project.client ?? project.name} />}
+      title={isLumpSum ? `One payment for ${shares.length} dues` : due.label}
+      detail={
+        isLumpSum
+          ? facts(project.client ?? project.name, shares.map(({ account }) => account.due.label).join(', '))
+          : whoseDue(row.account)
+      }
+      lines={1}
+      value={
+        <Stack gap={0} align="flex-end">
+          {row.kind === 'payment' ? (
+            <Amount value={row.payment.amount} tone="green" share={0.42} />
+          ) : (
+            <Amount sign="−" value={row.refund.amount} share={0.42} />
+          )}
+          <Caption>
+            {facts(
+              days.styled(row.day, 'dayAndMonth'),
+              row.kind === 'payment' ? METHOD_NAMES[row.payment.lead.method] : 'Refund',
+            )}
+          </Caption>
+        </Stack>
+      }
+      trailing={null}
+      onPress={() =>
+        row.kind === 'payment'
+          ? go.to('ReceiptEditor', { receiptId: row.payment.lead.id })
+          : go.dueActions.onOpen(due.id)
+      }
+    />
+  );
+}

@@ -1,0 +1,55 @@
+import { useState, type ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { TextField } from '@/components/form/TextField';
+import { Sheet } from '@/components/sheets/Sheet';
+import { openSheet } from '@/components/sheets/sheetStack';
+import { Chip, Chips } from '@/components/ui/Chip';
+import { Inline } from '@/components/ui/layout';
+import { ProgressSlider, stepProgress } from '@/components/ui/ProgressSlider';
+import { Text } from '@/components/ui/Text';
+import type { Project } from '@/domain/ledger/types';
+import { changeProject } from '@/domain/projects/commands';
+import { useSaver } from '@/flows/useRun';
+
+const STEP = 10;
+
+export function updateProgress(project: Project): Promise<void> {
+  return openSheet<void>((close) => <ProgressSheet project={project} close={close} />);
+}
+
+function ProgressSheet({ project, close }: { project: Project; close(): void }): ReactNode {
+  const { save } = useSaver();
+  const [progress, setProgress] = useState(project.progress);
+  const { control, getValues } = useForm({ defaultValues: { note: '' } });
+  const submit = (): Promise<void> =>
+    save(
+      changeProject(project.id, { progress }, { progress: getValues('note') }),
+      `Progress is ${progress}%`,
+      close,
+    );
+
+  return (
+    <Sheet title="Update progress" close={close} action={{ label: 'Save progress', onPress: submit }}>
+      <Inline spread wrap>
+        <Chip label={`−${STEP}%`} onPress={() => setProgress(stepProgress(progress, -STEP))} />
+        <Text type="hero" aria-live="polite">
+          {progress}%
+        </Text>
+        <Chip label={`+${STEP}%`} onPress={() => setProgress(stepProgress(progress, STEP))} />
+      </Inline>
+      <ProgressSlider value={progress} onChange={setProgress} />
+      <Chips label="Quick steps" isChoice>
+        {[25, 50, 75, 100].map((step) => (
+          <Chip
+            key={step}
+            role="radio"
+            label={`${step}%`}
+            isOn={step === progress}
+            onPress={() => setProgress(step)}
+          />
+        ))}
+      </Chips>
+      <TextField control={control} name="note" label="Note (optional)" />
+    </Sheet>
+  );
+}

@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+import { amountText } from '@/components/form/fieldRules';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { useFormats } from '@/components/ui/formats';
+import { applyClientCredit, clientCredit } from '@/domain/payments/credit';
+import { useGo } from '@/flows/useGo';
+import { useRun, type Saver } from '@/flows/useRun';
+import type { ReceiptForm } from '../hooks/useReceiptForm';
+
+/** Offers the client's credit for the oldest chosen due. If that leaves nothing to pay, the editor closes. */
+export function CreditOffer({
+  receipt: { form, base, accounts, cash, full },
+  save,
+}: {
+  receipt: ReceiptForm;
+  save: Saver['save'];
+}): ReactNode {
+  const go = useGo();
+  const run = useRun();
+  const { money } = useFormats();
+  const account = accounts.find(({ balance }) => balance > 0);
+  const credit = account ? clientCredit(base, account.project) : 0;
+  if (!account || credit === 0) return null;
+
+  const used = Math.min(credit, account.balance);
+  const command = applyClientCredit(account.due.id);
+  const report = { text: `Used ${money.format(used)} of credit`, isSettled: used === account.balance };
+
+  async function apply(): Promise<void> {
+    if (report.isSettled && accounts.length === 1) return save(command, report, go.back);
+    if ((await run(command, report)) && cash === full)
+      form.resetField('amount', { defaultValue: amountText(full - used, money) });
+  }
+
+  return (
+    <Banner
+      icon="credit"
+      tone="blue"
+      title={`${money.format(credit)} of credit`}
+      detail="From an earlier overpayment"
+      action={<Button isSmall look="card" label="Use it" onPress={apply} />}
+    />
+  );
+}

@@ -1,0 +1,100 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
+import { amountIn, amountText } from '@/components/form/fieldRules';
+import { useFormats } from '@/components/ui/formats';
+import type { Ledger } from '@/domain/ledger/types';
+import { sumOf, type Minor } from '@/domain/money/amount';
+import { findAccount, type Account } from '@/domain/payments/account';
+import { balanceOf } from '@/domain/payments/dueList';
+import { spreadCash } from '@/domain/payments/lumpSum';
+import type { Payment } from '@/domain/payments/payment';
+import { ledgerWithout, type PaymentInput } from '@/domain/payments/receipts';
+import { receiptSchema, valuesForNew, valuesOf, type ReceiptValues } from '../receiptValues';
+
+type Terms = Pick<ReceiptValues, 'dueIds' | 'newDueProjectId' | 'newDueLabel' | 'withheld' | 'fee'>;
+
+export interface ReceiptForm {
+  form: UseFormReturn<ReceiptValues>;
+  values: ReceiptValues;
+  /** The ledger and the chosen dues, as if the payment being edited had not been entered. */
+  base: Ledger;
+  accounts: Account[];
+  cash: Minor;
+  /** The cash that would settle the chosen dues. */
+  full: Minor;
+  shares: Minor[];
+  /** Below 0, the shares add up to more than arrived. */
+  unplaced: Minor;
+  input: PaymentInput;
+  /** Changes the dues or the deductions. An amount that paid in full follows along. */
+  changeTerms(change: Partial<Terms>): void;
+}
+
+export function useReceiptForm(
+  ledger: Ledger,
+  payment: Payment | undefined,
+  likely: Account | undefined,
+): ReceiptForm {
+  const formats = useFormats();
+  const { money } = formats;
+  const form = useForm<ReceiptValues>({
+    resolver: yupResolver(receiptSchema(formats)),
+    defaultValues: payment ? valuesOf(payment, formats) : valuesForNew(ledger, likely, formats),
+  });
+  const values = useWatch({ control: form.control }) as ReceiptValues;
+  const { dueIds, withheld, fee, receivedOn, method, reference } = values;
+
+  const base = payment ? ledgerWithout(ledger, payment.lead.id) : ledger;
+  const accountsFor = (ids: string[]): Account[] => ids.flatMap((id) => findAccount(base, id) ?? []);
+  const fullFor = (terms: Terms): Minor =>
+    Math.max(balanceOf(accountsFor(terms.dueIds)) - terms.withheld - terms.fee, 0);
+
+  const accounts = accountsFor(dueIds);
+  const cash = amountIn(values.amount, money);
+  const full = fullFor(values);
+  const shares =
+    dueIds.length < 2
+      ? [cash]
+      : (values.shares?.map((text) => amountIn(text, money)) ??
+        spreadCash(
+          { cash, withheld, fee },
+          accounts.map(({ balance }) => balance),
+        ));
+
+  function changeTerms(change: Partial<Terms>): void {
+    const next = { ...values, ...change };
+    const follows = !payment && cash === full && fullFor(next) > 0;
+    form.reset(
+      { ...next, shares: null, amount: follows ? amountText(fullFor(next), money) : values.amount },
+      { keepDefaultValues: true, keepIsSubmitted: true },
+    );
+  }
+
+  const input: PaymentInput = {
+    receiptId: payment?.lead.id,
+    shares: dueIds
+      .map((dueId, at) => ({ dueId, amount: shares[at] ?? 0 }))
+      .filter(({ amount }) => amount > 0),
+    newDue: values.newDueProjectId
+      ? { id: dueIds[0] ?? '', projectId: values.newDueProjectId, label: values.newDueLabel }
+      : undefined,
+    photoUri: values.photoUri || undefined,
+    withheld,
+    fee,
+    receivedOn,
+    method,
+    reference,
+  };
+  return {
+    form,
+    values,
+    base,
+    accounts,
+    cash,
+    full,
+    shares,
+    unplaced: cash - sumOf(shares, (share) => share),
+    input,
+    changeTerms,
+  };
+}

@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { TextField } from '@/components/form/TextField';
+import { Sheet } from '@/components/sheets/Sheet';
+import { openSheet } from '@/components/sheets/sheetStack';
+import { useFormats } from '@/components/ui/formats';
+import { showFailure, showToast } from '@/components/ui/toasts';
+import { paymentRequest } from '@/domain/clients/paymentRequest';
+import type { Account } from '@/domain/payments/account';
+import { useStore } from '@/store/hooks';
+
+export function askForPayment(open: readonly Account[]): Promise<void> {
+  return openSheet<void>((close) => <PaymentRequestSheet open={open} close={close} />);
+}
+
+function PaymentRequestSheet({ open, close }: { open: readonly Account[]; close(): void }): ReactNode {
+  const { files } = useStore().services;
+  const formats = useFormats();
+  const { control, getValues } = useForm({ defaultValues: { message: paymentRequest(open, formats) } });
+
+  async function share(): Promise<void> {
+    const outcome = await files.shareText(getValues('message')).catch(() => undefined);
+    if (!outcome) return showFailure('Couldn’t open the share sheet. Copy the message instead.');
+    close();
+    if (outcome === 'copied') showToast({ text: 'Message copied' });
+  }
+
+  return (
+    <Sheet
+      title="Ask for payment"
+      detail="Change anything you like, then choose where to send it."
+      close={close}
+      action={{ label: 'Share message', icon: 'send', onPress: share }}
+    >
+      <TextField control={control} name="message" label="Message" multiline rows={14} />
+    </Sheet>
+  );
+}

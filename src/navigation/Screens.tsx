@@ -1,0 +1,81 @@
+import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useEffect, useState, type ReactNode } from 'react';
+import { dismissSheets } from '@/components/sheets/sheetStack';
+import { ClientDetailScreen } from '@/features/clients/screens/ClientDetailScreen';
+import { ClientsScreen } from '@/features/clients/screens/ClientsScreen';
+import { CashFlowScreen } from '@/features/dashboard/screens/CashFlowScreen';
+import { DueEditorScreen } from '@/features/dues/screens/DueEditorScreen';
+import { PlanEditorScreen } from '@/features/dues/screens/PlanEditorScreen';
+import { PaymentsScreen } from '@/features/payments/screens/PaymentsScreen';
+import { ProjectDetailScreen } from '@/features/projects/screens/ProjectDetailScreen';
+import { ProjectEditorScreen } from '@/features/projects/screens/ProjectEditorScreen';
+import { ProjectHistoryScreen } from '@/features/projects/screens/ProjectHistoryScreen';
+import { ReceiptEditorScreen } from '@/features/receipts/screens/ReceiptEditorScreen';
+import { AboutScreen } from '@/features/settings/screens/AboutScreen';
+import { ProScreen } from '@/features/settings/screens/ProScreen';
+import { WidgetSettingsScreen } from '@/features/settings/screens/WidgetSettingsScreen';
+import { SpreadsheetsScreen } from '@/features/spreadsheets/screens/SpreadsheetsScreen';
+import { useStore } from '@/store/hooks';
+import { navigationTheme } from '@/theme/libraryThemes';
+import { usePalette } from '@/theme/usePalette';
+import { linking } from './linking';
+import { openNotification } from './openNotification';
+import type { StackRoutes } from './routes';
+import { Tabs } from './Tabs';
+
+const Stack = createNativeStackNavigator<StackRoutes>();
+
+/** `startsAtHome` ignores the link that opened the app, which after a crash may be what caused it. */
+export function Screens({ startsAtHome }: { startsAtHome: boolean }): ReactNode {
+  const palette = usePalette();
+  const { services, state } = useStore();
+  const navigation = useNavigationContainerRef<StackRoutes>();
+  const [isReady, setReady] = useState(false);
+
+  useEffect(() => {
+    if (isReady)
+      return services.notifier.onTap((id) => openNotification(id, state.getState().ledger, navigation));
+  }, [isReady, navigation, services, state]);
+
+  return (
+    <NavigationContainer
+      ref={navigation}
+      theme={navigationTheme(palette)}
+      linking={linking}
+      initialState={startsAtHome ? { routes: [{ name: 'Tabs' }] } : undefined}
+      documentTitle={{ enabled: false }}
+      onReady={() => setReady(true)}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false }} screenListeners={{ blur: dismissSheets }}>
+        <Stack.Screen name="Tabs" component={Tabs} />
+        <Stack.Screen name="ProjectDetail" component={ProjectDetailScreen} />
+        <Stack.Screen
+          name="ProjectEditor"
+          component={ProjectEditorScreen}
+          getId={({ params }) => params?.projectId}
+        />
+        <Stack.Screen name="ProjectHistory" component={ProjectHistoryScreen} />
+        <Stack.Screen name="DueEditor" component={DueEditorScreen} getId={({ params }) => params?.dueId} />
+        <Stack.Screen
+          name="PlanEditor"
+          component={PlanEditorScreen}
+          getId={({ params }) => params.projectId}
+        />
+        <Stack.Screen
+          name="ReceiptEditor"
+          component={ReceiptEditorScreen}
+          getId={({ params }) => params?.receiptId ?? params?.dueId}
+        />
+        <Stack.Screen name="PaymentList" component={PaymentsScreen} />
+        <Stack.Screen name="CashFlow" component={CashFlowScreen} />
+        <Stack.Screen name="Clients" component={ClientsScreen} />
+        <Stack.Screen name="ClientDetail" component={ClientDetailScreen} />
+        <Stack.Screen name="Spreadsheets" component={SpreadsheetsScreen} />
+        <Stack.Screen name="WidgetSettings" component={WidgetSettingsScreen} />
+        <Stack.Screen name="Pro" component={ProScreen} />
+        <Stack.Screen name="About" component={AboutScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}
