@@ -1,6 +1,6 @@
 const moduleNameMapper = { '^@/(.*)$': '<rootDir>/src/$1' };
 const inNode = {
-  testEnvironment: 'node',
+  testEnvironment: '<rootDir>/test/support/zonedEnvironment.js',
   moduleNameMapper,
   transform: { '\\.tsx?$': ['babel-jest', { caller: { name: 'metro', platform: 'ios' } }] },
 };

@@ -19,7 +19,7 @@ module.exports = defineConfig({
     actionTimeout: 15_000,
     screenshot: 'only-on-failure',
     contextOptions: { reducedMotion: 'reduce' },
-    launchOptions: { executablePath: findChromium() },
+    launchOptions: { executablePath: findChromium(), args: ['--disable-gpu'] },
   },
   webServer: { command: `npx sirv dist/e2e --single --quiet --host 127.0.0.1 --port ${port}`, port },
 });

@@ -12,7 +12,7 @@ import type { ProjectFields } from '@/domain/projects/projectRules';
 /** Writes a ledger through the app's own commands, with no store around them. */
 export class Scribe {
   pro = true;
-  private made = 0;
+  private made: number;
   private day: Day;
 
   constructor(
@@ -20,6 +20,8 @@ export class Scribe {
     public ledger: Ledger = emptyLedger(),
   ) {
     this.day = today;
+    // Keeps new ids apart from those that an earlier scribe put in this ledger.
+    this.made = ledger.bundles.length * 1000;
   }
 
   /** The day that is so many days from today. */

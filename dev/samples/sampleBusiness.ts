@@ -14,30 +14,26 @@ export function sampleBusiness(today: Day): Ledger {
   const tick = (projectId: string, title: string, on: number): Scribe =>
     books.on(on).run(tickMilestone({ id: `${projectId} ${title}`, projectId }, true));
 
-  books
-    .on(-100)
-    .project('menu', {
-      name: 'Menu photography',
-      client: 'Osteria Nove',
-      startDate: books.at(-100),
-      deadline: books.at(-31),
-      contractValue: 405_000,
-    });
+  books.on(-100).project('menu', {
+    name: 'Menu photography',
+    client: 'Osteria Nove',
+    startDate: books.at(-100),
+    deadline: books.at(-31),
+    contractValue: 405_000,
+  });
   books
     .due('menu', 'shoot', 340_000, -90, 'Two shoot days')
     .due('menu', 'retouching', 65_000, -17, 'Retouching');
   books.on(-81).receipt('shoot', 340_000, { reference: 'TRF-19802' });
   books.on(-31).run(changeProject('menu', { status: 'completed', progress: 100 }));
 
-  books
-    .on(-75)
-    .project('booking', {
-      name: 'Booking app',
-      client: 'Lumen Yoga',
-      startDate: books.at(-75),
-      deadline: books.at(60),
-      contractValue: 795_000,
-    });
+  books.on(-75).project('booking', {
+    name: 'Booking app',
+    client: 'Lumen Yoga',
+    startDate: books.at(-75),
+    deadline: books.at(60),
+    contractValue: 795_000,
+  });
   books.due('booking', 'phase-1', 520_000, -60, 'Phase 1').due('booking', 'phase-2', 275_000, 37, 'Phase 2');
   books.on(-60).receipt('phase-1', 517_500, { fee: 2500 });
   books.on(-35).run(changeProject('booking', { progress: 45 }, { progress: 'Class schedule works' }));
@@ -49,11 +45,9 @@ export function sampleBusiness(today: Day): Ledger {
     .on(-50)
     .project('booth', { name: 'Trade show booth', client: 'Alder Tools' })
     .due('booth', 'cancellation', 40_000, 8, 'Cancellation fee');
-  books
-    .on(-12)
-    .run(changeProject('booth', { status: 'cancelled' }, { status: 'The show was called off' }), {
-      waiveDueIds: [],
-    });
+  books.on(-12).run(changeProject('booth', { status: 'cancelled' }, { status: 'The show was called off' }), {
+    waiveDueIds: [],
+  });
 
   books.on(-44).project('site', {
     name: 'Site redesign',
@@ -79,16 +73,14 @@ export function sampleBusiness(today: Day): Ledger {
   books.on(-6).receipt('sign-off', 100_000, { reference: 'TRF-20544' });
   books.on(-2).run(changeProject('site', { progress: 80 }, { progress: 'Checkout pages built' }));
 
-  books
-    .on(-35)
-    .project('brand', {
-      name: 'Brand identity',
-      client: 'Fern & Field',
-      startDate: books.at(-35),
-      deadline: books.at(15),
-      contractValue: 825_000,
-      isKey: true,
-    });
+  books.on(-35).project('brand', {
+    name: 'Brand identity',
+    client: 'Fern & Field',
+    startDate: books.at(-35),
+    deadline: books.at(15),
+    contractValue: 825_000,
+    isKey: true,
+  });
   books
     .due('brand', 'concepts', 250_000, -28, 'Concepts')
     .due('brand', 'artwork', 575_000, 22, 'Final artwork');
@@ -96,13 +88,11 @@ export function sampleBusiness(today: Day): Ledger {
   books.on(-9).run(changeProject('brand', { progress: 35 }));
   books.on(-3).receipt('artwork', 125_000);
 
-  return books
-    .on(-4)
-    .project('report', {
-      name: 'Annual report',
-      client: 'Kestrel Trust',
-      status: 'pipeline',
-      deadline: books.at(43),
-      contractValue: 480_000,
-    }).ledger;
+  return books.on(-4).project('report', {
+    name: 'Annual report',
+    client: 'Kestrel Trust',
+    status: 'pipeline',
+    deadline: books.at(43),
+    contractValue: 480_000,
+  }).ledger;
 }

@@ -1,8 +1,7 @@
-import type { Method, ProjectStatus } from '@/domain/ledger/types';
-import { METHODS } from '@/domain/ledger/types';
-import { METHOD_NAMES, STANDING_NAMES, STATUS_NAMES } from '@/domain/ledger/words';
+import type { ProjectStatus } from '@/domain/ledger/types';
+import { STANDING_NAMES, STATUS_NAMES } from '@/domain/ledger/words';
 import type { Standing } from '@/domain/payments/account';
-import type { Choice, Look } from './ui/Chip';
+import type { Look } from './ui/Chip';
 
 export const STATUS_LOOKS: Record<ProjectStatus, Look> = {
   awarded: { label: STATUS_NAMES.awarded, icon: 'trophy', tone: 'blue' },
@@ -22,9 +21,3 @@ export const STANDING_LOOKS: Record<Standing, Look> = {
 };
 
 export const PRO_LOOK: Look = { label: 'Pro', icon: 'crown', tone: 'green' };
-
-export const METHOD_CHOICES: Choice<Method>[] = METHODS.map((value) => ({
-  value,
-  label: METHOD_NAMES[value],
-  icon: value === 'other' ? 'more' : value,
-}));

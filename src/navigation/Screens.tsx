@@ -1,7 +1,6 @@
 import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useState, type ReactNode } from 'react';
-import { dismissSheets } from '@/components/sheets/sheetStack';
 import { ClientDetailScreen } from '@/features/clients/screens/ClientDetailScreen';
 import { ClientsScreen } from '@/features/clients/screens/ClientsScreen';
 import { CashFlowScreen } from '@/features/dashboard/screens/CashFlowScreen';
@@ -47,7 +46,7 @@ export function Screens({ startsAtHome }: { startsAtHome: boolean }): ReactNode 
       documentTitle={{ enabled: false }}
       onReady={() => setReady(true)}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }} screenListeners={{ blur: dismissSheets }}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="ProjectDetail" component={ProjectDetailScreen} />
         <Stack.Screen

@@ -1,4 +1,5 @@
 import type { NavigationContainerRef } from '@react-navigation/native';
+import { dismissSheets } from '@/components/sheets/sheetStack';
 import { showToast } from '@/components/ui/toasts';
 import { findBundle } from '@/domain/ledger/bundles';
 import type { Ledger } from '@/domain/ledger/types';
@@ -13,6 +14,7 @@ export function openNotification(
 ): void {
   const about = readNotificationId(id);
   if (!about) return;
+  dismissSheets();
   const { subject, recordId } = about;
   if (subject === 'project' && findBundle(ledger, recordId))
     navigation.navigate('ProjectDetail', { projectId: recordId });

@@ -140,7 +140,7 @@ export function ChipChoice<Value>({
 const styles = StyleSheet.create({
   target: { maxWidth: '100%', paddingVertical: 4, borderRadius: RADIUS.pill },
   chip: { borderRadius: RADIUS.pill, borderWidth: 0 },
-  chipText: { marginVertical: 8, marginLeft: 14, marginRight: 14 },
+  chipText: { marginVertical: 8, marginLeft: 11, marginRight: 11, minWidth: 22, textAlign: 'center' },
   afterIcon: { marginLeft: 5, marginRight: 12 },
   badgeText: { marginVertical: 4, marginLeft: 4, marginRight: 10 },
   chips: { flexDirection: 'row', columnGap: 6 },

@@ -27,7 +27,13 @@ export function Header({ title, caption, onBack, leading, actions }: HeaderProps
       {onBack ? <IconButton icon="back" label="Back" onPress={onBack} /> : leading}
       <Stack gap={0} fill>
         {caption ? <Caption lines={1}>{caption}</Caption> : null}
-        <Text type="title" role="heading" lines={2} style={{ fontSize, lineHeight: fontSize * 1.3 }}>
+        <Text
+          type="title"
+          role="heading"
+          aria-level={1}
+          lines={2}
+          style={{ fontSize, lineHeight: fontSize * 1.3 }}
+        >
           {title}
         </Text>
       </Stack>

@@ -17,7 +17,7 @@ import Cancel01Icon from '@hugeicons/core-free-icons/Cancel01Icon';
 import ChampionIcon from '@hugeicons/core-free-icons/ChampionIcon';
 import ChartUpIcon from '@hugeicons/core-free-icons/ChartUpIcon';
 import Clock01Icon from '@hugeicons/core-free-icons/Clock01Icon';
-import Coins01Icon from '@hugeicons/core-free-icons/Coins01Icon';
+import Coins02Icon from '@hugeicons/core-free-icons/Coins02Icon';
 import Copy01Icon from '@hugeicons/core-free-icons/Copy01Icon';
 import CreditCardIcon from '@hugeicons/core-free-icons/CreditCardIcon';
 import CrownIcon from '@hugeicons/core-free-icons/CrownIcon';
@@ -39,7 +39,7 @@ import MinusSignCircleIcon from '@hugeicons/core-free-icons/MinusSignCircleIcon'
 import Money03Icon from '@hugeicons/core-free-icons/Money03Icon';
 import Moon02Icon from '@hugeicons/core-free-icons/Moon02Icon';
 import MoreHorizontalIcon from '@hugeicons/core-free-icons/MoreHorizontalIcon';
-import Notification03Icon from '@hugeicons/core-free-icons/Notification03Icon';
+import Notification01Icon from '@hugeicons/core-free-icons/Notification01Icon';
 import NotificationOff01Icon from '@hugeicons/core-free-icons/NotificationOff01Icon';
 import PauseIcon from '@hugeicons/core-free-icons/PauseIcon';
 import PieChartIcon from '@hugeicons/core-free-icons/PieChartIcon';
@@ -65,7 +65,7 @@ export const ICONS = {
   alarm: Alert02Icon,
   back: ArrowLeft01Icon,
   bank: BankIcon,
-  bell: Notification03Icon,
+  bell: Notification01Icon,
   bellOff: NotificationOff01Icon,
   calendar: Calendar03Icon,
   camera: Camera01Icon,
@@ -75,7 +75,7 @@ export const ICONS = {
   clients: UserMultipleIcon,
   clock: Clock01Icon,
   close: Cancel01Icon,
-  coins: Coins01Icon,
+  coins: Coins02Icon,
   copy: Copy01Icon,
   credit: PiggyBankIcon,
   crown: CrownIcon,

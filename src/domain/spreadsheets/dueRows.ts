@@ -141,6 +141,8 @@ function settlementOf(cells: RowCells, amount: Minor, hasPaidDay: boolean): Sett
 
   const net = netAfter(amount, settlement);
   const word = quote(cells.raw('paid'));
+  if (cells.has('balance') && !cells.has('received') && balance === undefined && !meaning && !hasPaidDay)
+    return 'Its balance is empty, so it is unclear what was paid';
   if (settlement.received < 0) return 'Its balance or deductions are more than its amount';
   if (balance !== undefined && Math.max(net, 0) !== balance)
     return 'Its amount less what was paid is not its balance';

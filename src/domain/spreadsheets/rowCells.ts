@@ -14,6 +14,7 @@ import { unguardText } from './textCells';
 /** Reads the cells of one row. A blank cell gives nothing, and so does a bad one, which is noted in `causes`. */
 export interface RowCells {
   causes: string[];
+  has(field: Field): boolean;
   raw(field: Field): string;
   text(field: Field, most: number): string | undefined;
   amount(field: Field): Minor | undefined;
@@ -52,6 +53,7 @@ export function cellReader(
 
     return {
       causes,
+      has: (field) => field in reading.columns,
       raw,
       text(field, most) {
         if (!raw(field)) return undefined;
@@ -59,7 +61,9 @@ export function cellReader(
         return fitsIn(text, most) ? text || undefined : fault(field, `is longer than ${most} characters`);
       },
       amount(field) {
-        const amount = raw(field) ? amountIn(columnOf(field), raw(field)) : undefined;
+        // A dash is an accountant's 0.
+        if (!raw(field)) return cells[columnOf(field)] ? 0 : undefined;
+        const amount = amountIn(columnOf(field), raw(field));
         return typeof amount === 'string' ? fault(field, amount) : amount;
       },
       day: (field) =>

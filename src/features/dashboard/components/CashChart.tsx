@@ -82,7 +82,7 @@ export function CashChart({
             </Inline>
           ))}
         </View>
-        <View style={[styles.bars, { width }]}>
+        <View style={[styles.bars, { width, paddingLeft: (column - barWidth) / 2 }]}>
           <Dormant when>
             <BarChart
               stackData={stackData}
@@ -92,7 +92,7 @@ export function CashChart({
               noOfSections={2}
               barWidth={barWidth}
               spacing={column - barWidth}
-              initialSpacing={(column - barWidth) / 2}
+              initialSpacing={0}
               endSpacing={0}
               yAxisLabelWidth={0}
               yAxisThickness={0}

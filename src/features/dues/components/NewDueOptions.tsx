@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { DayField } from '@/components/form/DayField';
-import { METHOD_CHOICES } from '@/components/looks';
+import { MethodChoice } from '@/components/form/MethodChoice';
 import { Group } from '@/components/ui/Card';
-import { ChipChoice } from '@/components/ui/Chip';
 import { ChoiceRow } from '@/components/ui/ChoiceRow';
 import { useFormats } from '@/components/ui/formats';
 import { Tile } from '@/components/ui/Tile';
@@ -59,12 +58,7 @@ export function NewDueOptions({
       {isReceived && (
         <>
           <DayField control={control} name="receivedOn" label="Date received" latest={today} />
-          <ChipChoice
-            label="Method"
-            choices={METHOD_CHOICES}
-            value={method}
-            onChange={(picked) => setValue('method', picked, EDITED)}
-          />
+          <MethodChoice value={method} onChange={(picked) => setValue('method', picked, EDITED)} />
         </>
       )}
     </>

@@ -13,17 +13,17 @@ import { DeadlinesPicture, DuesPicture, PrivacyPicture } from './pictures';
 
 const PANELS = [
   {
-    title: 'Every job, on time',
+    title: 'Keep every job on\u00a0schedule',
     text: 'See how far each project is, and which deadline comes next.',
     Picture: DeadlinesPicture,
   },
   {
-    title: 'Know who still owes you',
+    title: 'Know who still owes\u00a0you',
     text: 'Record money as it arrives, in part or in full. Every balance keeps itself right.',
     Picture: DuesPicture,
   },
   {
-    title: 'Yours, and only yours',
+    title: 'Your books are yours\u00a0alone',
     text: 'No account and no server. The only copy of your data is on this phone.',
     Picture: PrivacyPicture,
   },

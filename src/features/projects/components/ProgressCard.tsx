@@ -113,7 +113,7 @@ function NextReminder({ bundle }: { bundle: Bundle }): ReactNode {
   const text = !day
     ? 'No reminders to come'
     : isAllowed
-      ? `Next reminder ${days.short(day)} at 09:00`
+      ? `Next reminder ${days.short(day)}`
       : 'Reminders are off on this device';
   return (
     <Inline gap={6}>

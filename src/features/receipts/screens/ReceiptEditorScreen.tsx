@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { useFormState } from 'react-hook-form';
-import { METHOD_CHOICES } from '@/components/looks';
+import { MethodChoice } from '@/components/form/MethodChoice';
 import { Button } from '@/components/ui/Button';
-import { ChipChoice } from '@/components/ui/Chip';
 import { useFormats } from '@/components/ui/formats';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
@@ -107,9 +106,7 @@ function ReceiptEditor({ ledger, payment, dueId, projectId }: ReceiptEditorProps
       {!payment && <CreditOffer receipt={receipt} save={save} />}
       <AmountCard receipt={receipt} preview={preview} takesFocus={!payment && values.dueIds.length > 0} />
       <Section title="Method">
-        <ChipChoice
-          label="Method"
-          choices={METHOD_CHOICES}
+        <MethodChoice
           value={values.method}
           onChange={(method) => form.setValue('method', method, { shouldDirty: true })}
         />

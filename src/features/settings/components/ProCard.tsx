@@ -22,7 +22,7 @@ export function ProCard({ onOpen }: { onOpen(): void }): ReactNode {
           <Caption color={palette.onBar}>
             {isPro
               ? 'Unlocked for good. Thank you for your support.'
-              : 'Unlimited projects, the medium widget, photos and backups. Pay once.'}
+              : 'Unlimited projects, the medium widget, photos and backups. Pay\u00a0once.'}
           </Caption>
         </Stack>
         {isPro ? (
