@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { standingOf, type Account } from '@/domain/payments/account';
 import { STANDING_LOOKS } from './looks';
 import { Amount } from './ui/Amount';
-import { Badge } from './ui/Chip';
+import { Badge } from './ui/Badge';
 import { useFormats } from './ui/formats';
 import { Inline } from './ui/layout';
 import { Caption } from './ui/Text';

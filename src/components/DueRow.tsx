@@ -8,7 +8,7 @@ import { ClientTile } from './ClientTile';
 import { STANDING_LOOKS } from './looks';
 import { Amount } from './ui/Amount';
 import { Link } from './ui/Button';
-import { Badge } from './ui/Chip';
+import { Badge } from './ui/Badge';
 import { useFormats } from './ui/formats';
 import { Inline, Stack } from './ui/layout';
 import { Caption, Text } from './ui/Text';

@@ -9,7 +9,7 @@ import { usePalette } from '@/theme/usePalette';
 import { KeyStar } from './KeyStar';
 import { STATUS_LOOKS } from './looks';
 import { Amount } from './ui/Amount';
-import { Badge } from './ui/Chip';
+import { Badge } from './ui/Badge';
 import { useFormats } from './ui/formats';
 import { Inline, Stack } from './ui/layout';
 import { Meter } from './ui/Meter';

@@ -1,7 +1,7 @@
 import type { ProjectStatus } from '@/domain/ledger/types';
 import { STANDING_NAMES, STATUS_NAMES } from '@/domain/ledger/words';
 import type { Standing } from '@/domain/payments/account';
-import type { Look } from './ui/Chip';
+import type { Look } from './ui/Badge';
 
 export const STATUS_LOOKS: Record<ProjectStatus, Look> = {
   awarded: { label: STATUS_NAMES.awarded, icon: 'trophy', tone: 'blue' },

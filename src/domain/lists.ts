@@ -32,9 +32,13 @@ export function keepBest<Item>(
   count: number,
   order: (a: Item, b: Item) => number,
 ): void {
-  let at = best.length;
-  while (at > 0 && order(item, best[at - 1] as Item) < 0) at -= 1;
-  if (at >= count) return;
+  if (best.length === count && order(item, best[count - 1] as Item) >= 0) return;
+  let at = 0;
+  for (let end = best.length; at < end;) {
+    const middle = (at + end) >> 1;
+    if (order(item, best[middle] as Item) < 0) end = middle;
+    else at = middle + 1;
+  }
   best.splice(at, 0, item);
   if (best.length > count) best.pop();
 }

@@ -1,6 +1,7 @@
 import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useState, type ReactNode } from 'react';
+import { Platform } from 'react-native';
 import { ClientDetailScreen } from '@/features/clients/screens/ClientDetailScreen';
 import { ClientsScreen } from '@/features/clients/screens/ClientsScreen';
 import { CashFlowScreen } from '@/features/dashboard/screens/CashFlowScreen';
@@ -21,9 +22,13 @@ import { usePalette } from '@/theme/usePalette';
 import { linking } from './linking';
 import { openNotification } from './openNotification';
 import type { StackRoutes } from './routes';
+import { screenLayout } from './screenLayout';
 import { Tabs } from './Tabs';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
+
+// In a browser, a card takes the layout away from the screen below, whose list then draws all of its rows.
+const PRESENTATION = Platform.OS === 'web' ? 'transparentModal' : 'card';
 
 /** `startsAtHome` ignores the link that opened the app, which after a crash may be what caused it. */
 export function Screens({ startsAtHome }: { startsAtHome: boolean }): ReactNode {
@@ -46,7 +51,10 @@ export function Screens({ startsAtHome }: { startsAtHome: boolean }): ReactNode 
       documentTitle={{ enabled: false }}
       onReady={() => setReady(true)}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false, presentation: PRESENTATION }}
+        screenLayout={screenLayout}
+      >
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="ProjectDetail" component={ProjectDetailScreen} />
         <Stack.Screen

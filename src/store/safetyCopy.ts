@@ -1,6 +1,6 @@
 import { photoNames } from '@/domain/backup/photos';
 import { readBackup, type Backup } from '@/domain/backup/readBackup';
-import { backupText } from '@/domain/backup/writeBackup';
+import { backupParts } from '@/domain/backup/writeBackup';
 import type { Instant } from '@/domain/days/day';
 import type { Ledger } from '@/domain/ledger/types';
 import type { Vault } from '@/services/Files';
@@ -16,6 +16,19 @@ export interface SafetyCopy {
 }
 
 const fileName = (number: number): string => `safety-${number}.json`;
+
+const LONG_PART = 50_000;
+const PAUSE_MS = 16;
+
+/** The copy is made while the owner works, so it pauses often enough never to hold up a tap. */
+async function textAtLeisure(ledger: Ledger, at: Instant): Promise<string> {
+  const parts: string[] = [];
+  for (const part of backupParts(ledger, at)) {
+    parts.push(part);
+    if (part.length > LONG_PART) await new Promise((resolve) => setTimeout(resolve, PAUSE_MS));
+  }
+  return parts.join('');
+}
 
 export function createSafetyCopy(vault: Vault): SafetyCopy {
   let latest: { number: number; photos: Set<string> } | undefined;
@@ -46,7 +59,7 @@ export function createSafetyCopy(vault: Vault): SafetyCopy {
         ));
       const number = (earlier[0] ?? 0) + 1;
       for (const old of earlier) if (old !== previous?.number) await vault.remove(fileName(old));
-      await vault.write(fileName(number), backupText(ledger, at), 'utf8');
+      await vault.write(fileName(number), await textAtLeisure(ledger, at), 'utf8');
 
       latest = { number, photos: photoNames(ledger) };
       return new Set([...latest.photos, ...(previous?.photos ?? [])]);

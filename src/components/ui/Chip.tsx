@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Chip as PaperChip } from 'react-native-paper';
-import type { Tone } from '@/theme/palette';
 import { MARGIN, RADIUS } from '@/theme/shape';
 import { TYPE } from '@/theme/type';
 import { usePalette } from '@/theme/usePalette';
@@ -46,27 +45,6 @@ export function Chip({
         {label}
       </PaperChip>
     </Touch>
-  );
-}
-
-export interface Look {
-  label: string;
-  icon: IconName;
-  tone: Tone;
-}
-
-/** A status: always a word and an icon, never a colour alone. */
-export function Badge({ label, icon, tone }: Look): ReactNode {
-  const palette = usePalette();
-  return (
-    <PaperChip
-      accessibilityRole="none"
-      icon={() => <Icon name={icon} size={14} tone={tone} />}
-      style={[styles.chip, { backgroundColor: palette.wash[tone] }]}
-      textStyle={[TYPE.badge, styles.badgeText, { color: palette[tone] }]}
-    >
-      {label}
-    </PaperChip>
   );
 }
 
@@ -142,7 +120,6 @@ const styles = StyleSheet.create({
   chip: { borderRadius: RADIUS.pill, borderWidth: 0 },
   chipText: { marginVertical: 8, marginLeft: 11, marginRight: 11, minWidth: 22, textAlign: 'center' },
   afterIcon: { marginLeft: 5, marginRight: 12 },
-  badgeText: { marginVertical: 4, marginLeft: 4, marginRight: 10 },
   chips: { flexDirection: 'row', columnGap: 6 },
   wrapped: { flexWrap: 'wrap' },
   line: { paddingHorizontal: MARGIN },

@@ -1,7 +1,9 @@
 import { bareBundle } from '../ledger/bundles';
 import { flaw, shapeFlaw } from '../ledger/flaw';
 import { LIMITS } from '../ledger/limits';
-import { isRecord, LIST_NAMES, recordShapes, type ListName, type Shape } from '../ledger/shapes';
+import { isRecord } from '../ledger/fieldRules';
+import type { Shape } from '../ledger/shape';
+import { LIST_NAMES, recordShapes, type ListName } from '../ledger/recordShapes';
 import type { Bundle, Project, StatusChange } from '../ledger/types';
 import { compare } from '../lists';
 import { knownFields } from './knownFields';

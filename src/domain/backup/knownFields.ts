@@ -1,5 +1,5 @@
 import { isDay, type Instant } from '../days/day';
-import type { Shape } from '../ledger/shapes';
+import type { Shape } from '../ledger/shape';
 
 const INSTANT_FIELDS = new Set(['at', 'createdAt', 'updatedAt', 'doneAt']);
 

@@ -1,26 +1,34 @@
 import type { Instant } from '../days/day';
 import { SCHEMA_VERSION } from '../ledger/document';
-import { LIST_NAMES } from '../ledger/shapes';
+import { LIST_NAMES } from '../ledger/recordShapes';
 import type { Ledger } from '../ledger/types';
 import { photoNames } from './photos';
 
-/** A whole backup file, without photos. */
-export function backupText({ settings, bundles }: Ledger, exportedAt: Instant): string {
-  const lists = Object.fromEntries(
-    LIST_NAMES.map((name) => [name, bundles.flatMap((bundle): readonly object[] => bundle[name])]),
-  );
-  // A move between two projects is held by both and written once.
-  const moves = new Map(bundles.flatMap(({ creditMoves }) => creditMoves).map((move) => [move.id, move]));
-  const projects = bundles.map(({ project }) => project);
-  return JSON.stringify({
-    app: 'paidmark',
-    schemaVersion: SCHEMA_VERSION,
-    exportedAt,
-    settings,
-    projects,
-    ...lists,
-    creditMoves: [...moves.values()],
-  });
+const RECORDS_IN_PART = 500;
+
+/** A backup file without photos, in parts that each take little time, so that a caller can pause between them. */
+export function* backupParts({ settings, bundles }: Ledger, exportedAt: Instant): Generator<string> {
+  yield JSON.stringify({ app: 'paidmark', schemaVersion: SCHEMA_VERSION, exportedAt, settings }).slice(0, -1);
+  for (const name of ['projects', ...LIST_NAMES] as const) {
+    const held = bundles.flatMap((bundle): readonly { id: string }[] =>
+      name === 'projects' ? [bundle.project] : bundle[name],
+    );
+    // A move between two projects is held by both and written once.
+    const records =
+      name === 'creditMoves' ? [...new Map(held.map((move) => [move.id, move])).values()] : held;
+    yield `,"${name}":[`;
+    for (let start = 0; start < records.length; start += RECORDS_IN_PART) {
+      yield (
+        (start > 0 ? ',' : '') + JSON.stringify(records.slice(start, start + RECORDS_IN_PART)).slice(1, -1)
+      );
+    }
+    yield ']';
+  }
+  yield '}';
+}
+
+export function backupText(ledger: Ledger, exportedAt: Instant): string {
+  return [...backupParts(ledger, exportedAt)].join('');
 }
 
 export interface BackupTarget {

@@ -36,7 +36,7 @@ export const dayFormat = memoiseByKey((locale: string, today: Day): DayFormat =>
     intlFor(locale, style).format(Date.UTC(...partsOf(day), 12)),
   );
   const isThisYear = (day: Day): boolean => yearOf(day) === yearOf(today);
-  const short = (day: Day): string => styled(day, isThisYear(day) ? 'dayAndMonth' : 'full');
+  const short = memoiseByKey((day: Day) => styled(day, isThisYear(day) ? 'dayAndMonth' : 'full'));
 
   return {
     styled,

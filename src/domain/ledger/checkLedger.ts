@@ -1,13 +1,14 @@
 import { findCurrency } from '../money/currencies';
 import { creditMovesFlaw, referencesFlaw } from './checkReferences';
-import { flaw, shapeFlaw, type Flaw } from './flaw';
-import { isRecord, LIST_NAMES, recordShapes, SETTINGS_SHAPE, type Shape } from './shapes';
+import { listFlaw, shapeFlaw, type Flaw } from './flaw';
+import { isRecord } from './fieldRules';
+import { LIST_NAMES, recordShapes, SETTINGS_SHAPE } from './recordShapes';
 import { totalsAreExact } from './totals';
 import type { Ledger, Settings } from './types';
 
 export type CheckedLedger = { ok: true; ledger: Ledger } | { ok: false; flaw: string };
 
-/** Checks a ledger that comes from storage or a file: every field, id, reference and total. */
+/** Checks a ledger that comes from storage or a file: every field, reference and total. */
 export function checkLedger(settings: unknown, bundles: readonly unknown[]): CheckedLedger {
   const ledger = { settings, bundles } as Ledger;
   const found =
@@ -30,30 +31,16 @@ function digitsFlaw({ currency, amountDigits }: Settings): Flaw {
 function recordsFlaw(bundles: readonly unknown[], digits: number): Flaw {
   if (!bundles.every(isRecord)) return 'A project is not a group of fields.';
   const shapes = recordShapes(digits);
-  const projects = bundles.map((bundle) => bundle.project);
-  let found = listFlaw(projects, shapes.project, new Set());
+  let found = listFlaw(
+    bundles.map((bundle) => bundle.project),
+    shapes.project,
+  );
 
   for (const name of LIST_NAMES) {
-    const ids = new Set<string>();
-    const shape = shapes.lists[name];
-    for (const bundle of bundles) {
-      const list = bundle[name];
-      if (!Array.isArray(list)) return `A project has no list of ${name}.`;
-      // A credit move between two projects stands in both.
-      if (list.length > 0) found ??= listFlaw(list, shape, name === 'creditMoves' ? new Set() : ids);
-    }
+    const lists = bundles.map((bundle) => bundle[name]);
+    found ??= lists.every(Array.isArray)
+      ? listFlaw(lists.flat(), shapes.lists[name])
+      : `A project has no list of ${name}.`;
   }
   return found;
-}
-
-function listFlaw(records: readonly unknown[], shape: Shape, ids: Set<string>): Flaw {
-  for (let at = 0; at < records.length; at += 1) {
-    const found = shapeFlaw(records[at], shape);
-    if (found) return found;
-    const record = records[at] as { id: string };
-    const known = ids.size;
-    if (ids.add(record.id).size === known)
-      return flaw(shape.noun, record, `has an id that is used twice: ${record.id}`);
-  }
-  return undefined;
 }

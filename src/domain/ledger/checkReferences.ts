@@ -1,9 +1,11 @@
 import { groupBy } from '../lists';
 import { accountsOf, brokenMoneyRule } from '../payments/account';
+import { bundlesById } from './bundles';
 import { flaw, type Flaw } from './flaw';
 import type { Bundle, CreditMove, Ledger } from './types';
 
 export function referencesFlaw(ledger: Ledger): Flaw {
+  if (bundlesById(ledger).size < ledger.bundles.length) return 'A project is there twice.';
   for (const bundle of ledger.bundles) {
     const found = projectFlaw(bundle) ?? historyFlaw(bundle) ?? duesFlaw(bundle) ?? deductionsFlaw(bundle);
     if (found) return found;
@@ -23,9 +25,12 @@ function projectFlaw({
     return flaw('project', project, 'has a deadline before its start date');
   }
   const isStray = (record: { projectId: string }): boolean => record.projectId !== project.id;
-  const hasStray = [dues, milestones, statusChanges, progressChanges, deadlineChanges].some((list) =>
-    list.some(isStray),
-  );
+  const hasStray =
+    dues.some(isStray) ||
+    milestones.some(isStray) ||
+    statusChanges.some(isStray) ||
+    progressChanges.some(isStray) ||
+    deadlineChanges.some(isStray);
   return hasStray ? flaw('project', project, 'holds a record of another project') : undefined;
 }
 

@@ -1,5 +1,6 @@
 import { quote } from '../text/phrases';
-import { brokenField, isRecord, type Shape } from './shapes';
+import { isRecord } from './fieldRules';
+import type { Shape } from './shape';
 
 /** A sentence that names a record and what is wrong with it, or nothing if all is well. */
 export type Flaw = string | undefined;
@@ -17,7 +18,7 @@ export function flaw(noun: string, record: object, cause: string): string {
 
 export function shapeFlaw(record: unknown, shape: Shape): Flaw {
   if (!isRecord(record)) return `The ${shape.noun} record is missing or is not a group of fields.`;
-  const field = brokenField(record, shape);
+  const field = shape.faultIn(record);
   if (!field) return undefined;
   const value = record[field.name];
   return flaw(
@@ -27,4 +28,10 @@ export function shapeFlaw(record: unknown, shape: Shape): Flaw {
       ? `has no ${field.name}`
       : `has a bad ${field.name}: ${describe(value)} is not ${field.expected}`,
   );
+}
+
+export function listFlaw(records: readonly unknown[], shape: Shape): Flaw {
+  const { faultIn } = shape;
+  const at = records.findIndex((record) => !record || faultIn(record as Record<string, unknown>));
+  return at < 0 ? undefined : shapeFlaw(records[at], shape);
 }

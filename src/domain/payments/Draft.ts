@@ -20,9 +20,7 @@ export class Draft {
     const known = this.opened.get(dueId);
     if (known) return known;
 
-    const bundle =
-      [...this.bundles.values()].find((held) => accountsOf(held).byId.has(dueId)) ??
-      bundleOfDue(this.ledger, dueId);
+    const bundle = bundleOfDue(this.ledger, dueId);
     const account = bundle && accountsOf(bundle).byId.get(dueId);
     if (!bundle || !account || this.originals.has(dueId)) throw new Error(`No due ${dueId}`);
 
@@ -68,10 +66,9 @@ export class Draft {
 
   toLedger(): Ledger {
     const byProject = groupBy([...this.opened.values()], ({ due }) => this.bundle(due.projectId).project.id);
-    const touched = new Set(this.bundles.values());
-    const bundles = this.ledger.bundles.map((bundle) =>
-      touched.has(bundle) ? this.rewrite(bundle, byProject.get(bundle.project.id) ?? []) : bundle,
-    );
+    const bundles = this.ledger.bundles.slice();
+    for (const [projectId, bundle] of this.bundles)
+      bundles[bundles.indexOf(bundle)] = this.rewrite(bundle, byProject.get(projectId) ?? []);
     return { ...this.ledger, bundles };
   }
 

@@ -1,4 +1,5 @@
 import type { Day } from '../days/day';
+import { blocksOf, type Block } from '../ledger/blocks';
 import type { Verdict } from '../ledger/refusals';
 import type { Bundle, DeductionKind, Ledger, MoneyRecords, PaymentDue, Project } from '../ledger/types';
 import { compare } from '../lists';
@@ -81,18 +82,20 @@ export function tally(project: Project, dues: readonly PaymentDue[], records: Mo
     const account = byId.get(dueId);
     if (account) account[field] += amount;
   };
-  for (const receipt of records.receipts) add(receipt.paymentDueId, 'received', receipt.amount);
-  for (const refund of records.refunds) add(refund.paymentDueId, 'refunded', refund.amount);
-  for (const { paymentDueId, kind, amount } of records.deductions)
-    add(paymentDueId, DEDUCTION_FIELDS[kind], amount);
-  for (const move of records.creditMoves) {
-    add(move.fromDueId, 'movedOut', move.amount);
-    add(move.toDueId, 'movedIn', move.amount);
-  }
+  // Without a JIT, forEach is much quicker than an iterator, and this runs for every project at each start.
+  records.receipts.forEach(({ paymentDueId, amount }) => add(paymentDueId, 'received', amount));
+  records.refunds.forEach(({ paymentDueId, amount }) => add(paymentDueId, 'refunded', amount));
+  records.deductions.forEach(({ paymentDueId, kind, amount }) =>
+    add(paymentDueId, DEDUCTION_FIELDS[kind], amount),
+  );
+  records.creditMoves.forEach(({ fromDueId, toDueId, amount }) => {
+    add(fromDueId, 'movedOut', amount);
+    add(toDueId, 'movedIn', amount);
+  });
 
   const open: Account[] = [];
   const totals = { all, open, byId, billed: 0, received: 0, balance: 0, credit: 0 };
-  for (const account of all) {
+  all.forEach((account) => {
     const net = netAfter(account.due.amount, account);
     if (net > 0) {
       account.balance = net;
@@ -104,14 +107,21 @@ export function tally(project: Project, dues: readonly PaymentDue[], records: Mo
     totals.received += account.received;
     totals.balance += account.balance;
     totals.credit += account.credit;
-  }
+  });
   return totals;
 }
 
 export const accountsOf = memoiseOn((bundle: Bundle) => tally(bundle.project, bundle.dues, bundle));
 
+const bundlesByDue = memoiseOn((block: Block) => {
+  const bundles = new Map<string, Bundle>();
+  for (const bundle of block) for (const { id } of bundle.dues) bundles.set(id, bundle);
+  return bundles;
+});
+
 export function bundleOfDue(ledger: Ledger, dueId: string): Bundle | undefined {
-  return ledger.bundles.find((bundle) => accountsOf(bundle).byId.has(dueId));
+  const block = blocksOf(ledger).find((candidate) => bundlesByDue(candidate).has(dueId));
+  return block && bundlesByDue(block).get(dueId);
 }
 
 export function findAccount(ledger: Ledger, dueId: string | undefined): Account | undefined {

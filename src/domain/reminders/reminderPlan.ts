@@ -1,4 +1,5 @@
 import { dateOf, dayOf, plusDays, type Day } from '../days/day';
+import { blocksOf, type Block } from '../ledger/blocks';
 import type { Reminder } from '../ledger/document';
 import type { Bundle, Ledger, PaymentDue, Project } from '../ledger/types';
 import { compare, keepBest } from '../lists';
@@ -58,6 +59,10 @@ const causesOf = memoiseOn((bundle: Bundle, today: Day): Cause[] => {
   return causes.sort(soonest);
 });
 
+const causesIn = memoiseOn((block: Block, today: Day) =>
+  block.flatMap((bundle) => causesOf(bundle, today)).sort(soonest),
+);
+
 /** The first day whose reminders are still ahead. */
 export function firstReminderDay(now: Date): Day {
   const today = dayOf(now);
@@ -75,10 +80,8 @@ export function planReminders(ledger: Ledger, now: Date, fired: ReadonlySet<stri
   const ahead: Cause[] = [];
   const standing = new Set<string>();
 
-  for (const bundle of ledger.bundles) {
-    const causes = causesOf(bundle, today);
-    for (let at = 0; at < causes.length; at += 1) {
-      const cause = causes[at] as Cause;
+  for (const block of blocksOf(ledger)) {
+    for (const cause of causesIn(block, today)) {
       if (cause.day < firstDay || fired.has(cause.key)) standing.add(cause.key);
       else if (cause.day > (ahead[MOST_PENDING - 1]?.day ?? cause.day)) break;
       else keepBest(ahead, cause, MOST_PENDING, soonest);

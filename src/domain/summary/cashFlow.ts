@@ -54,9 +54,11 @@ export function cashFlow(
   const [from = today, to = today] = [periods[0]?.from, periods.at(-1)?.to];
   const total = emptyBar({ from, to });
 
+  const barOfDay = new Map<Day, CashBar>();
   const add = (day: Day, flow: Flow | 'refunded', amount: Minor): void => {
-    const bar = day >= from && bars.find(({ period }) => day <= period.to);
-    if (!bar) return;
+    if (day < from || day > to) return;
+    const bar = barOfDay.get(day) ?? (bars.find(({ period }) => day <= period.to) as CashBar);
+    barOfDay.set(day, bar);
     bar[flow] += amount;
     total[flow] += amount;
   };

@@ -1,5 +1,6 @@
 import type { Day } from '../days/day';
-import type { Ledger, Project, ProjectStatus } from '../ledger/types';
+import { blocksOf, type Block } from '../ledger/blocks';
+import { PROJECT_STATUSES, type Ledger, type Project, type ProjectStatus } from '../ledger/types';
 import { compare, keepBest } from '../lists';
 import { memoiseOn } from '../memoise';
 import type { Minor } from '../money/amount';
@@ -9,19 +10,22 @@ import { figuresOf } from './projectFigures';
 
 export type DatedProject = Project & { deadline: Day };
 
-export interface Dashboard {
+const SUMS = [
+  'dueCount',
+  'openCount',
+  'outstanding',
+  'overdue',
+  'overdueCount',
+  'expectedInflow',
+  'receivedThisMonth',
+  'refundedThisMonth',
+  'credit',
+] as const;
+
+export interface Dashboard extends Record<(typeof SUMS)[number], number> {
   statusCounts: Record<ProjectStatus, number>;
   outstandingByStatus: Record<ProjectStatus, Minor>;
-  dueCount: number;
-  openCount: number;
-  outstanding: Minor;
-  overdue: Minor;
-  overdueCount: number;
   overdueSince: Day;
-  expectedInflow: Minor;
-  receivedThisMonth: Minor;
-  refundedThisMonth: Minor;
-  credit: Minor;
   nextDeadlines: DatedProject[];
   missedDeadlines: DatedProject[];
   largestDues: Account[];
@@ -45,51 +49,56 @@ export const noneByStatus = (): Record<ProjectStatus, number> => ({
   cancelled: 0,
 });
 
-export const dashboardOf = memoiseOn((ledger: Ledger, today: Day): Dashboard => {
-  const sum: Dashboard = {
+function addedUp(
+  parts: readonly Pick<Dashboard, (typeof SUMS)[number] | 'overdueSince'>[],
+  today: Day,
+): Dashboard {
+  const sums = Object.fromEntries(
+    SUMS.map((name) => [name, parts.reduce((sum, part) => sum + part[name], 0)]),
+  );
+  return {
+    ...(sums as Record<(typeof SUMS)[number], number>),
+    overdueSince: parts.reduce((day, { overdueSince }) => (overdueSince < day ? overdueSince : day), today),
     statusCounts: noneByStatus(),
     outstandingByStatus: noneByStatus(),
-    dueCount: 0,
-    openCount: 0,
-    outstanding: 0,
-    overdue: 0,
-    overdueCount: 0,
-    overdueSince: today,
-    expectedInflow: 0,
-    receivedThisMonth: 0,
-    refundedThisMonth: 0,
-    credit: 0,
     nextDeadlines: [],
     missedDeadlines: [],
     largestDues: [],
   };
+}
 
-  for (const bundle of ledger.bundles) {
+const dashboardOfBlock = memoiseOn((block: Block, today: Day): Dashboard => {
+  const sum = addedUp(
+    block.map((bundle) => figuresOf(bundle, today)),
+    today,
+  );
+  for (const bundle of block) {
     const { project } = bundle;
-    const figures = figuresOf(bundle, today);
-    const { accounts } = figures;
+    const { accounts, largestBalance } = figuresOf(bundle, today);
     sum.statusCounts[project.status] += 1;
-    sum.dueCount += accounts.all.length;
-    sum.receivedThisMonth += figures.receivedThisMonth;
-    sum.refundedThisMonth += figures.refundedThisMonth;
-    sum.credit += accounts.credit;
-
+    sum.outstandingByStatus[project.status] += accounts.balance;
     if (hasLiveDeadline(project)) {
       if (project.deadline < today) sum.missedDeadlines.push(project);
       else keepBest(sum.nextDeadlines, project, SHOWN, soonestFirst);
     }
-    if (accounts.balance === 0) continue;
-
-    sum.outstandingByStatus[project.status] += accounts.balance;
-    sum.outstanding += accounts.balance;
-    sum.openCount += accounts.open.length;
-    sum.overdue += figures.overdue;
-    sum.overdueCount += figures.overdueCount;
-    sum.expectedInflow += figures.expectedInflow;
-    if (figures.overdueSince < sum.overdueSince) sum.overdueSince = figures.overdueSince;
-    if (figures.largestBalance >= (sum.largestDues[SHOWN - 1]?.balance ?? 0)) {
+    if (largestBalance >= (sum.largestDues[SHOWN - 1]?.balance ?? 0)) {
       for (const account of accounts.open) keepBest(sum.largestDues, account, SHOWN, largestFirst);
     }
+  }
+  return sum;
+});
+
+export const dashboardOf = memoiseOn((ledger: Ledger, today: Day): Dashboard => {
+  const parts = blocksOf(ledger).map((block) => dashboardOfBlock(block, today));
+  const sum = addedUp(parts, today);
+  for (const part of parts) {
+    for (const status of PROJECT_STATUSES) {
+      sum.statusCounts[status] += part.statusCounts[status];
+      sum.outstandingByStatus[status] += part.outstandingByStatus[status];
+    }
+    for (const project of part.nextDeadlines) keepBest(sum.nextDeadlines, project, SHOWN, soonestFirst);
+    for (const account of part.largestDues) keepBest(sum.largestDues, account, SHOWN, largestFirst);
+    sum.missedDeadlines.push(...part.missedDeadlines);
   }
   return sum;
 });

@@ -8,6 +8,10 @@ import { accountsOf, type ProjectAccounts } from '../payments/account';
 /** One project's part in the Dashboard. */
 export interface ProjectFigures {
   accounts: ProjectAccounts;
+  dueCount: number;
+  openCount: number;
+  outstanding: Minor;
+  credit: Minor;
   overdue: Minor;
   overdueCount: number;
   /** Today, when nothing is overdue. */
@@ -28,6 +32,10 @@ export const figuresOf = memoiseOn((bundle: Bundle, today: Day): ProjectFigures 
   const accounts = accountsOf(bundle);
   const figures = {
     accounts,
+    dueCount: accounts.all.length,
+    openCount: accounts.open.length,
+    outstanding: accounts.balance,
+    credit: accounts.credit,
     overdue: 0,
     overdueCount: 0,
     overdueSince: today,
@@ -37,7 +45,7 @@ export const figuresOf = memoiseOn((bundle: Bundle, today: Day): ProjectFigures 
     largestBalance: 0,
   };
 
-  for (const { due, balance } of accounts.open) {
+  accounts.open.forEach(({ due, balance }) => {
     if (balance > figures.largestBalance) figures.largestBalance = balance;
     if (due.dueDate < today) {
       figures.overdue += balance;
@@ -46,12 +54,12 @@ export const figuresOf = memoiseOn((bundle: Bundle, today: Day): ProjectFigures 
     } else if (due.dueDate <= horizon) {
       figures.expectedInflow += balance;
     }
-  }
-  for (const { receivedOn, amount } of bundle.receipts) {
+  });
+  bundle.receipts.forEach(({ receivedOn, amount }) => {
     if (receivedOn >= month.from && receivedOn <= month.to) figures.receivedThisMonth += amount;
-  }
-  for (const { day, amount } of bundle.refunds) {
+  });
+  bundle.refunds.forEach(({ day, amount }) => {
     if (day >= month.from && day <= month.to) figures.refundedThisMonth += amount;
-  }
+  });
   return figures;
 });

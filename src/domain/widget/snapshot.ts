@@ -1,7 +1,9 @@
 import { dayOf, plusDays, type Day, type Instant } from '../days/day';
 import { dayFormat } from '../days/dayFormat';
+import { blocksOf, type Block } from '../ledger/blocks';
 import type { Ledger, WidgetMode } from '../ledger/types';
-import { compare, keepBest } from '../lists';
+import { compare, groupBy, keepBest } from '../lists';
+import { memoiseByKey, memoiseOn } from '../memoise';
 import type { Minor } from '../money/amount';
 import { moneyFormat } from '../money/moneyFormat';
 import { accountsOf } from '../payments/account';
@@ -30,47 +32,62 @@ export interface WidgetSnapshot {
   hasProjects: boolean;
 }
 
+const horizonOf = memoiseByKey((today: Day) => plusDays(today, DAYS_AHEAD));
+
+/** Those that the widget could show on any coming day: the first few of each day, and of all the days beyond. */
+function showableDeadlines(projects: readonly DatedProject[], today: Day): DatedProject[] {
+  const horizon = horizonOf(today);
+  return [...groupBy(projects, ({ deadline }) => (deadline < horizon ? deadline : horizon))]
+    .sort(([a], [b]) => compare(a, b))
+    .flatMap(([, ofDay]) => {
+      const first: DatedProject[] = [];
+      for (const project of ofDay) keepBest(first, project, MOST_DEADLINES, soonestFirst);
+      return first;
+    });
+}
+
+const outlookOf = memoiseOn((block: Block, today: Day) => {
+  const horizon = horizonOf(today);
+  const projects = block.map(({ project }) => project);
+  return {
+    keyProjects: projects.filter(({ isKey, status }) => isKey && isOpen(status)).map(({ name }) => name),
+    deadlines: showableDeadlines(
+      projects.filter(hasLiveDeadline).filter(({ deadline }) => deadline >= today),
+      today,
+    ),
+    dueDates: block
+      .flatMap((bundle) => accountsOf(bundle).open)
+      .map(({ due }) => due.dueDate)
+      .filter((day) => day >= today && day < horizon),
+  };
+});
+
 export function widgetSnapshot(
   ledger: Ledger,
   { now, locale, pro }: { now: Date; locale: string; pro: boolean },
 ): WidgetSnapshot {
   const today = dayOf(now);
-  const horizon = plusDays(today, DAYS_AHEAD);
-  const fallingDue = new Map<Day, number>();
-  const deadlinesByDay = new Map<Day, DatedProject[]>();
-  const keyProjects: string[] = [];
-
-  for (const bundle of ledger.bundles) {
-    const { project } = bundle;
-    if (project.isKey && isOpen(project.status)) keyProjects.push(project.name);
-    if (hasLiveDeadline(project) && project.deadline >= today) {
-      const day = project.deadline < horizon ? project.deadline : horizon;
-      const ofDay = deadlinesByDay.get(day);
-      if (ofDay) keepBest(ofDay, project, MOST_DEADLINES, soonestFirst);
-      else deadlinesByDay.set(day, [project]);
-    }
-    for (const { due } of accountsOf(bundle).open) {
-      if (due.dueDate >= today && due.dueDate < horizon)
-        fallingDue.set(due.dueDate, (fallingDue.get(due.dueDate) ?? 0) + 1);
-    }
-  }
-
+  const parts = blocksOf(ledger).map((block) => outlookOf(block, today));
+  const keyProjects = parts.flatMap((part) => part.keyProjects);
+  const fallingDue = groupBy(
+    parts.flatMap((part) => part.dueDates),
+    (day) => day,
+  );
   const { outstanding, overdueCount } = dashboardOf(ledger, today);
   const days = dayFormat(locale, today);
   return {
     totalDue: outstanding,
     overdueCount,
     currency: ledger.settings.currency,
-    deadlines: [...deadlinesByDay]
-      .sort(([a], [b]) => compare(a, b))
-      .flatMap(([, projects]) =>
-        projects.map(({ name, deadline }) => ({ name, date: deadline, dateText: days.short(deadline) })),
-      ),
+    deadlines: showableDeadlines(
+      parts.flatMap((part) => part.deadlines),
+      today,
+    ).map(({ name, deadline }) => ({ name, date: deadline, dateText: days.short(deadline) })),
     keyProjects: keyProjects.slice(0, MOST_KEY_PROJECTS),
     updatedAt: now.toISOString(),
     totalText: moneyFormat(locale, ledger.settings).format(outstanding),
     keyCount: keyProjects.length,
-    fallingDue: [...fallingDue],
+    fallingDue: [...fallingDue].map(([day, dues]) => [day, dues.length]),
     mode: ledger.settings.widgetMode,
     pro,
     hasProjects: ledger.bundles.length > 0,

@@ -2,7 +2,7 @@ import { ClientTile } from '@/components/ClientTile';
 import { STATUS_LOOKS } from '@/components/looks';
 import { SearchSheet } from '@/components/sheets/SearchSheet';
 import { openSheet } from '@/components/sheets/sheetStack';
-import { Badge } from '@/components/ui/Chip';
+import { Badge } from '@/components/ui/Badge';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Row } from '@/components/ui/Row';
 import type { Ledger, Project } from '@/domain/ledger/types';

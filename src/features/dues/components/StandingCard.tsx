@@ -5,7 +5,7 @@ import { Amount } from '@/components/ui/Amount';
 import { Button } from '@/components/ui/Button';
 import { ButtonPair } from '@/components/ui/ButtonPair';
 import { Card } from '@/components/ui/Card';
-import { Badge } from '@/components/ui/Chip';
+import { Badge } from '@/components/ui/Badge';
 import { useFormats } from '@/components/ui/formats';
 import { Inline, Stack } from '@/components/ui/layout';
 import { Caption, Text } from '@/components/ui/Text';

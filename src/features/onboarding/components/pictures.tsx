@@ -5,7 +5,7 @@ import { Logo } from '@/components/Logo';
 import { STANDING_LOOKS } from '@/components/looks';
 import { Amount } from '@/components/ui/Amount';
 import { Card, Group } from '@/components/ui/Card';
-import { Badge } from '@/components/ui/Chip';
+import { Badge } from '@/components/ui/Badge';
 import { useFormats } from '@/components/ui/formats';
 import { Inline, Stack } from '@/components/ui/layout';
 import { Row } from '@/components/ui/Row';

@@ -1,7 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { STATUS_LOOKS } from '@/components/looks';
 import { Card } from '@/components/ui/Card';
-import { Badge, ChipChoice, type Choice } from '@/components/ui/Chip';
+import { Badge } from '@/components/ui/Badge';
+import { ChipChoice, type Choice } from '@/components/ui/Chip';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useFormats } from '@/components/ui/formats';
 import { Inline } from '@/components/ui/layout';

@@ -5,7 +5,7 @@ import { PRO_LOOK } from '@/components/looks';
 import { SheetPanel } from '@/components/sheets/SheetPanel';
 import { openSheet, type Close } from '@/components/sheets/sheetStack';
 import { ButtonPair } from '@/components/ui/ButtonPair';
-import { Badge } from '@/components/ui/Chip';
+import { Badge } from '@/components/ui/Badge';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Row } from '@/components/ui/Row';
 import { useIsPro, useStore } from '@/store/hooks';

@@ -3,7 +3,7 @@ import { PRO_LOOK } from '@/components/looks';
 import { explain } from '@/components/sheets/confirm';
 import { withProgress } from '@/components/sheets/withProgress';
 import { Group } from '@/components/ui/Card';
-import { Badge } from '@/components/ui/Chip';
+import { Badge } from '@/components/ui/Badge';
 import { useFormats } from '@/components/ui/formats';
 import { Row } from '@/components/ui/Row';
 import { showFailure, showToast } from '@/components/ui/toasts';

@@ -4,7 +4,7 @@ import { STATUS_LOOKS } from '@/components/looks';
 import { choose } from '@/components/sheets/choose';
 import { Banner } from '@/components/ui/Banner';
 import { Card } from '@/components/ui/Card';
-import { Badge } from '@/components/ui/Chip';
+import { Badge } from '@/components/ui/Badge';
 import { useFormats } from '@/components/ui/formats';
 import { GrowingGroup } from '@/components/ui/GrowingGroup';
 import { Row } from '@/components/ui/Row';

@@ -1,6 +1,6 @@
 import { SCHEMA_VERSION, type DeviceState } from '@/domain/ledger/document';
-import { shapeFlaw } from '@/domain/ledger/flaw';
-import { DEVICE_SHAPE } from '@/domain/ledger/shapes';
+import { listFlaw, shapeFlaw } from '@/domain/ledger/flaw';
+import { DEVICE_SHAPE, REMINDER_SHAPE } from '@/domain/ledger/recordShapes';
 
 /** The one value whose write commits a save. */
 export interface Head {
@@ -9,7 +9,7 @@ export interface Head {
   settings: unknown;
   device: DeviceState;
   /** The page names of each shelf, in order. */
-  shelves: string[][];
+  shelves: (readonly string[])[];
   /** Keys of a document that could not be read, which no sweep may touch. */
   kept: string[];
 }
@@ -27,7 +27,7 @@ export function readHead(text: string): Head | 'newer' {
   if (head.schemaVersion > SCHEMA_VERSION) return 'newer';
   const flaw =
     head.schemaVersion === SCHEMA_VERSION && Array.isArray(head.kept)
-      ? shapeFlaw(head.device, DEVICE_SHAPE)
+      ? (shapeFlaw(head.device, DEVICE_SHAPE) ?? listFlaw(head.device.reminders, REMINDER_SHAPE))
       : 'Not a head';
   if (flaw) throw new Error(flaw);
   return head;

@@ -4,7 +4,7 @@ import { NEW_DEVICE, type StoredDocument } from '@/domain/ledger/document';
 import type { Bundle } from '@/domain/ledger/types';
 import { ChangedElsewhere, type Loaded, type Repo } from '../../Repo';
 import { readHead, writeHead } from './head';
-import { asStored, layOut, type Shelf } from './pages';
+import { layOut, shelfOf, type Shelf } from './pages';
 
 export type KeyValueStore = Pick<
   AsyncStorageStatic,
@@ -18,8 +18,6 @@ export type KeyValueStore = Pick<
 export function createPagedRepo(storage: KeyValueStore, space: string, newId: () => string): Repo {
   const headKey = `${space}/head`;
   const pageKey = (name: string): string => `${space}/page/${name}`;
-  const keysOf = (list: readonly Shelf[]): string[] =>
-    list.flatMap(({ pages }) => pages.map(({ name }) => pageKey(name)));
   const storedPageKeys = async (): Promise<string[]> =>
     (await storage.getAllKeys()).filter((key) => key.startsWith(pageKey('')));
 
@@ -45,9 +43,9 @@ export function createPagedRepo(storage: KeyValueStore, space: string, newId: ()
     const keys = head.shelves.flat().map(pageKey);
     const texts = new Map(keys.length > 0 ? await storage.multiGet(keys) : []);
     const found = head.shelves.map((names) => {
-      const pages = names.map((name) => ({ name, text: texts.get(pageKey(name)) ?? undefined }));
-      if (pages.some((page) => page.text === undefined)) throw new Error('A page is missing');
-      return asStored({ pages, bundles: JSON.parse(pages.map((page) => page.text).join('')) as Bundle[] });
+      const pages = names.map((name) => texts.get(pageKey(name)) ?? '');
+      if (pages.includes('')) throw new Error('A page is missing');
+      return shelfOf(JSON.parse(pages.join('')) as Bundle[], names, pages);
     });
 
     const checked = checkLedger(
@@ -62,30 +60,30 @@ export function createPagedRepo(storage: KeyValueStore, space: string, newId: ()
   async function write({ ledger, device }: StoredDocument, keep: string[]): Promise<void> {
     const revision = newId().replaceAll('-', '').slice(-12);
     let count = 0;
-    const next = layOut(ledger.bundles, shelves, () => `${revision}.${(count += 1)}`);
-    const fresh = next.flatMap(({ pages }) => pages).filter(({ name }) => name.startsWith(`${revision}.`));
+    const {
+      shelves: next,
+      toWrite,
+      toRemove,
+    } = layOut(ledger.bundles, shelves, () => `${revision}.${(count += 1)}`);
     const head = writeHead({
       revision,
       settings: ledger.settings,
       device,
-      shelves: next.map(({ pages }) => pages.map(({ name }) => name)),
+      shelves: next.map(({ pageNames }) => pageNames),
       kept: keep,
     });
 
     try {
-      if (fresh.length > 0) await storage.multiSet(fresh.map(({ name, text = '' }) => [pageKey(name), text]));
+      if (toWrite.length > 0) await storage.multiSet(toWrite.map(([name, text]) => [pageKey(name), text]));
     } catch (error) {
       // On a full disk, what did get written would block every later save.
-      await remove(fresh.map(({ name }) => pageKey(name)));
+      await remove(toWrite.map(([name]) => pageKey(name)));
       throw error;
     }
     await commitHead(head);
 
-    const staying = new Set(next);
-    const reused = new Set(keysOf(next.filter(({ pages }) => pages.length > 1)));
-    const replaced = keysOf(shelves.filter((shelf) => !staying.has(shelf))).filter((key) => !reused.has(key));
-    [shelves, kept] = [next.map(asStored), keep];
-    await (mayHaveStrays ? sweep() : remove(replaced));
+    [shelves, kept] = [next, keep];
+    await (mayHaveStrays ? sweep() : remove(toRemove.map(pageKey)));
   }
 
   async function commitHead(head: string): Promise<void> {
@@ -108,7 +106,7 @@ export function createPagedRepo(storage: KeyValueStore, space: string, newId: ()
   }
 
   async function sweep(): Promise<void> {
-    const needed = new Set([...keysOf(shelves), ...kept]);
+    const needed = new Set([...shelves.flatMap(({ pageNames }) => pageNames.map(pageKey)), ...kept]);
     mayHaveStrays = false;
     await remove((await storedPageKeys().catch(() => [])).filter((key) => !needed.has(key)));
   }
