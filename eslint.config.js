@@ -1,7 +1,7 @@
+const { defineConfig } = require('eslint/config');
+const expo = require('eslint-config-expo/flat');
 const fs = require('node:fs');
 const path = require('node:path');
-const expo = require('eslint-config-expo/flat');
-const { defineConfig } = require('eslint/config');
 
 // What each part of src/ may import besides itself.
 const MAY_IMPORT = {
@@ -69,6 +69,18 @@ module.exports = defineConfig([
       'import/namespace': 'off',
       'import/no-named-as-default': 'off',
       'import/no-named-as-default-member': 'off',
+    },
+  },
+  {
+    rules: {
+      'import/order': [
+        'error',
+        {
+          groups: [['builtin', 'external'], 'internal', 'parent', 'sibling'],
+          pathGroups: [{ pattern: '@/**', group: 'internal' }],
+          alphabetize: { order: 'asc', caseInsensitive: true },
+        },
+      ],
     },
   },
   { files: ['*.js', 'plugins/**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },

@@ -1,15 +1,15 @@
 import type { Day } from '@/domain/days/day';
-import type { Ledger } from '@/domain/ledger/types';
-import type { ReadTable, Table } from '@/domain/spreadsheets/table';
-import type { Unreadable } from '@/domain/text/readTextFile';
 import { emptyLedger } from '@/domain/ledger/document';
 import { REFUSALS } from '@/domain/ledger/refusals';
+import type { Ledger } from '@/domain/ledger/types';
 import { moneyFormat } from '@/domain/money/moneyFormat';
 import { MAIN_FIELDS } from '@/domain/spreadsheets/headings';
 import { importDues } from '@/domain/spreadsheets/importDues';
 import { planImport } from '@/domain/spreadsheets/importPlan';
 import type { ColumnChoices } from '@/domain/spreadsheets/matchColumns';
 import { decideReading, describeDoubt, NO_ANSWERS } from '@/domain/spreadsheets/reading';
+import type { ReadTable, Table } from '@/domain/spreadsheets/table';
+import type { Unreadable } from '@/domain/text/readTextFile';
 import { searchText } from '@/domain/text/searchText';
 import { Scribe } from './samples/Scribe';
 

@@ -7,8 +7,8 @@ import { useRoom } from '@/theme/useRoom';
 import { ClientTile } from './ClientTile';
 import { STANDING_LOOKS } from './looks';
 import { Amount } from './ui/Amount';
-import { Link } from './ui/Button';
 import { Badge } from './ui/Badge';
+import { Link } from './ui/Button';
 import { useFormats } from './ui/formats';
 import { Inline, Stack } from './ui/layout';
 import { Caption, Text } from './ui/Text';
@@ -54,7 +54,7 @@ export function RecordButton({
 
 export function DueRow({ account, isInProject, onOpen, onRecord }: DueRowProps): ReactNode {
   const palette = usePalette();
-  const { isCramped, textScale } = useRoom();
+  const { isCramped, isNarrow, textScale } = useRoom();
   const { money, days, today } = useFormats();
   const { due, project, balance, received } = account;
   const standing = standingOf(account, today);
@@ -62,13 +62,14 @@ export function DueRow({ account, isInProject, onOpen, onRecord }: DueRowProps):
   const isPartSettled = balance > 0 && balance < due.amount;
   const progress =
     arrived || (isPartSettled ? `${money.format(due.amount - balance)} settled` : 'Nothing received');
+  const partPaid = !isInProject && isPartSettled && progress;
 
   return (
     <View style={{ backgroundColor: palette.card }}>
       <Touch onPress={() => onOpen(due.id)} style={styles.row}>
         <Inline gap={12}>
           {!isInProject && <ClientTile name={project.client ?? project.name} />}
-          <Stack fill>
+          <Stack fill gap={2}>
             <TwoSides figures={<DueFigure account={account} isInProject={isInProject} />}>
               <Text type="strong" lines={1}>
                 {due.label}
@@ -79,6 +80,7 @@ export function DueRow({ account, isInProject, onOpen, onRecord }: DueRowProps):
                 <Caption lines={1}>{whoseDue(account)}</Caption>
               )}
             </TwoSides>
+            {isNarrow && partPaid && <Caption>{partPaid}</Caption>}
           </Stack>
         </Inline>
         <Inline
@@ -93,7 +95,7 @@ export function DueRow({ account, isInProject, onOpen, onRecord }: DueRowProps):
             {facts(
               days.short(due.dueDate),
               standing === 'overdue' && days.countdown(due.dueDate),
-              !isInProject && isPartSettled && progress,
+              !isNarrow && partPaid,
               cancelledMark(account),
             )}
           </Caption>

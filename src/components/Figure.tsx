@@ -4,7 +4,6 @@ import type { Minor } from '@/domain/money/amount';
 import type { Tone } from '@/theme/palette';
 import { RADIUS } from '@/theme/shape';
 import { usePalette } from '@/theme/usePalette';
-import { useRoom } from '@/theme/useRoom';
 import { Amount } from './ui/Amount';
 import { Caption } from './ui/Text';
 import { Touch } from './ui/Touch';
@@ -22,7 +21,6 @@ interface FigureProps {
 /** A named total. */
 export function Figure({ label, amount, tone, isOnLead, isWide, onPress }: FigureProps): ReactNode {
   const palette = usePalette();
-  const { isCramped } = useRoom();
   const color = isOnLead ? palette.onLead : undefined;
   const style = isOnLead
     ? [styles.onLead, { backgroundColor: palette.leadInset }]
@@ -37,7 +35,7 @@ export function Figure({ label, amount, tone, isOnLead, isWide, onPress }: Figur
         type={isOnLead ? 'figure' : 'large'}
         tone={tone}
         color={color}
-        share={isWide || isCramped ? 0.85 : isOnLead ? 0.38 : 0.42}
+        share={isWide ? 0.85 : isOnLead ? 0.38 : 0.42}
       />
     </>
   );

@@ -1,5 +1,5 @@
-import { BACKUP_LIMITS, bytesInBase64 } from '@/domain/backup/readBackup';
 import { photoNames } from '@/domain/backup/photos';
+import { BACKUP_LIMITS, bytesInBase64 } from '@/domain/backup/readBackup';
 import { sumOf } from '@/domain/money/amount';
 import type { Books } from './books';
 

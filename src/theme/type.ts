@@ -1,5 +1,5 @@
-import { BROWSER_TEXT_SCALE } from './browserTextScale';
 import { Platform } from 'react-native';
+import { BROWSER_TEXT_SCALE } from './browserTextScale';
 
 // A browser would fall back to a serif face for signs that these fonts lack, such as ₪.
 const family = (name: string): string => (Platform.OS === 'web' ? `${name}, system-ui, sans-serif` : name);

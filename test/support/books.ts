@@ -1,5 +1,5 @@
-import { moneyFormat } from '@/domain/money/moneyFormat';
 import { findCurrency } from '@/domain/money/currencies';
+import { moneyFormat } from '@/domain/money/moneyFormat';
 import { findAccount, standingOf } from '@/domain/payments/account';
 import { dashboardOf } from '@/domain/summary/dashboard';
 import { Scribe } from '../../dev/samples/Scribe';

@@ -2,12 +2,12 @@ import type { ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import type { Day } from '@/domain/days/day';
-import { useRoom } from '@/theme/useRoom';
 import { DayPicker } from '../ui/DayPicker';
 import { useFormats } from '../ui/formats';
-import { IconButton } from '../ui/IconButton';
-import { Inline, Stack } from '../ui/layout';
+import { Icon } from '../ui/Icon';
+import { Stack } from '../ui/layout';
 import { Caption, Text } from '../ui/Text';
+import { Touch } from '../ui/Touch';
 import { FIELD_INSET, FieldFrame } from './FieldFrame';
 import type { FieldProps } from './TextField';
 import { useRevealedField } from './useRevealedField';
@@ -33,9 +33,7 @@ export function DayField<Values extends FieldValues>({
     fieldState: { error },
   } = useController({ control, name });
   const { days } = useFormats();
-  const { isNarrow } = useRoom();
   const frame = useRevealedField(ref);
-  const canClear = Boolean(isOptional && value);
 
   function pick(day: Day): void {
     onChange(day);
@@ -44,23 +42,31 @@ export function DayField<Values extends FieldValues>({
 
   return (
     <FieldFrame ref={frame} error={error?.message}>
-      <Inline gap={0}>
-        <Stack fill>
-          <DayPicker label={label} value={value || undefined} onChange={pick} {...bounds}>
-            <Stack gap={1} style={styles.day}>
-              <Caption tone={error ? 'red' : 'grey'}>{label}</Caption>
-              <Text type="input" tone={value ? undefined : 'grey'}>
-                {!value ? 'None' : isNarrow && canClear ? days.short(value) : days.styled(value, 'full')}
-              </Text>
-            </Stack>
-          </DayPicker>
+      <DayPicker label={label} value={value || undefined} onChange={pick} {...bounds}>
+        <Stack gap={1} style={styles.day}>
+          <Caption tone={error ? 'red' : 'grey'}>{label}</Caption>
+          <Text type="input" tone={value ? undefined : 'grey'}>
+            {value ? days.styled(value, 'full') : 'None'}
+          </Text>
         </Stack>
-        {canClear && (
-          <IconButton isBare icon="close" label={`Clear ${label.toLowerCase()}`} onPress={() => pick('')} />
-        )}
-      </Inline>
+      </DayPicker>
+      {isOptional && value ? (
+        <Touch aria-label={`Clear ${label.toLowerCase()}`} onPress={() => pick('')} style={styles.clear}>
+          <Icon name="close" size={16} tone="grey" />
+        </Touch>
+      ) : null}
     </FieldFrame>
   );
 }
 
-const styles = StyleSheet.create({ day: { paddingLeft: FIELD_INSET, paddingTop: 7, paddingBottom: 8 } });
+const styles = StyleSheet.create({
+  day: { paddingLeft: FIELD_INSET, paddingTop: 7, paddingBottom: 8 },
+  clear: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    padding: 8,
+    alignItems: 'flex-end',
+    justifyContent: 'flex-start',
+  },
+});

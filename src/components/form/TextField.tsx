@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useController, type Control, type FieldValues, type Path } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { useRoom } from '@/theme/useRoom';
+import { useFittedSize } from '../ui/Amount';
 import { useFormats } from '../ui/formats';
 import { Input, type InputProps } from '../ui/Input';
 import { Caption } from '../ui/Text';
@@ -34,6 +35,7 @@ export function TextField<Values extends FieldValues>({
   } = useController({ control, name });
   const { textScale } = useRoom();
   const [isFocused, setFocused] = useState(false);
+  const fitted = useFittedSize(value, 'input', 0.42);
   const understood = understand?.(value) ?? value;
 
   function leave(): void {
@@ -59,6 +61,7 @@ export function TextField<Values extends FieldValues>({
         style={[
           styles.input,
           { paddingTop: 8 + 17 * textScale },
+          understand && { fontSize: fitted },
           input.multiline && [styles.tall, { minHeight: 16 + (17 + 21 * rows) * textScale }],
         ]}
         {...input}

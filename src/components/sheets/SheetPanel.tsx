@@ -6,7 +6,7 @@ import { MARGIN } from '@/theme/shape';
 import { usePalette } from '@/theme/usePalette';
 import { IconButton } from '../ui/IconButton';
 import { Inline } from '../ui/layout';
-import { Text } from '../ui/Text';
+import { Title } from '../ui/Title';
 
 interface SheetPanelProps {
   title: string;
@@ -54,10 +54,8 @@ export function SheetPanel({ title, close, hasCloseButton, isTall, children }: S
         <View collapsable={false}>
           <View ref={top} tabIndex={-1} style={styles.top}>
             <View style={[styles.handle, { backgroundColor: palette.grey }]} />
-            <Inline>
-              <Text fill type="large" role="heading" aria-level={2} lines={4}>
-                {title}
-              </Text>
+            <Inline spread>
+              <Title of="sheet">{title}</Title>
               {close && hasCloseButton && <IconButton icon="close" label="Close" onPress={close} />}
             </Inline>
           </View>

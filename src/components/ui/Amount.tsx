@@ -17,8 +17,10 @@ interface AmountProps extends Pick<TextProps, 'tone' | 'color'> {
 
 /** The font size at which an amount fits that share of a card's inner width. */
 export function useFittedSize(text: string, type: TypeName, share: number): number {
-  const { inner, textScale } = useRoom();
-  return sizeToFit(text, TYPE[type].fontSize, (inner * share * BROWSER_TEXT_SCALE) / textScale);
+  const { inner, textScale, isCramped } = useRoom();
+  // With very large text, an amount has a line to itself.
+  const width = inner * (isCramped ? Math.max(share, 0.7) : share);
+  return sizeToFit(text, TYPE[type].fontSize, (width * BROWSER_TEXT_SCALE) / textScale);
 }
 
 /** Never cut off or wrapped: it shrinks to its share of the width. */

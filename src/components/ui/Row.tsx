@@ -44,14 +44,16 @@ export function Row({
   ...access
 }: RowProps): ReactNode {
   const palette = usePalette();
-  const { isCramped } = useRoom();
+  const { isCramped, isNarrow } = useRoom();
+  const isCrowded = Boolean(action && value);
+  const isStacked = isCramped || (isNarrow && isCrowded);
   const mostLines = lines && isCramped ? lines + 1 : lines;
   const content = (
     <>
       {icon ? <Icon name={icon} tone={tone ?? 'grey'} /> : leading}
-      <View style={[styles.body, isCramped ? styles.stacked : styles.across]}>
+      <View style={[styles.body, isStacked ? styles.stacked : styles.across]}>
         <View
-          style={isCramped ? styles.fullWidth : typeof value === 'string' ? styles.beforeValue : styles.body}
+          style={isStacked ? styles.fullWidth : typeof value === 'string' ? styles.beforeValue : styles.body}
         >
           <Text type={detail || tone ? 'strong' : 'body'} tone={tone} lines={mostLines}>
             {title}
@@ -63,7 +65,7 @@ export function Row({
           ) : null}
         </View>
         {typeof value === 'string' ? (
-          <Text type="strong" lines={2} fill={!isCramped} align={isCramped ? undefined : 'right'}>
+          <Text type="strong" lines={2} fill={!isStacked} align={isStacked ? undefined : 'right'}>
             {value}
           </Text>
         ) : (
@@ -75,7 +77,7 @@ export function Row({
         : trailing}
     </>
   );
-  const stacksAction = isCramped && Boolean(action && value);
+  const stacksAction = isCramped && isCrowded;
   const mainStyle = [
     styles.main,
     stacksAction ? styles.fullWidth : styles.body,

@@ -17,9 +17,17 @@ export function TwoSides({ children, figures }: { children: ReactNode; figures: 
       <Stack gap={2} fill>
         {children}
       </Stack>
-      <Stack gap={0} align="flex-end">
-        {figures}
-      </Stack>
+      <Figures>{figures}</Figures>
     </Inline>
+  );
+}
+
+/** The figures at the end of a row, one over the other. */
+export function Figures({ children }: { children: ReactNode }): ReactNode {
+  const { isCramped } = useRoom();
+  return (
+    <Stack gap={0} align={isCramped ? 'flex-start' : 'flex-end'} style={{ maxWidth: '100%' }}>
+      {children}
+    </Stack>
   );
 }

@@ -1,9 +1,9 @@
 import { bareBundle } from '../ledger/bundles';
+import { isRecord } from '../ledger/fieldRules';
 import { flaw, shapeFlaw } from '../ledger/flaw';
 import { LIMITS } from '../ledger/limits';
-import { isRecord } from '../ledger/fieldRules';
-import type { Shape } from '../ledger/shape';
 import { LIST_NAMES, recordShapes, type ListName } from '../ledger/recordShapes';
+import type { Shape } from '../ledger/shape';
 import type { Bundle, Project, StatusChange } from '../ledger/types';
 import { compare } from '../lists';
 import { knownFields } from './knownFields';

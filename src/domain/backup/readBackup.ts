@@ -1,8 +1,8 @@
 import type { Instant } from '../days/day';
 import { checkLedger } from '../ledger/checkLedger';
 import { emptyLedger, SCHEMA_VERSION } from '../ledger/document';
-import { flaw, shapeFlaw, type Flaw } from '../ledger/flaw';
 import { isRecord } from '../ledger/fieldRules';
+import { flaw, shapeFlaw, type Flaw } from '../ledger/flaw';
 import { SETTINGS_SHAPE } from '../ledger/recordShapes';
 import type { Ledger } from '../ledger/types';
 import { sumOf } from '../money/amount';

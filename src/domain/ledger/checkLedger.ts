@@ -1,7 +1,7 @@
 import { findCurrency } from '../money/currencies';
 import { creditMovesFlaw, referencesFlaw } from './checkReferences';
-import { listFlaw, shapeFlaw, type Flaw } from './flaw';
 import { isRecord } from './fieldRules';
+import { listFlaw, shapeFlaw, type Flaw } from './flaw';
 import { LIST_NAMES, recordShapes, SETTINGS_SHAPE } from './recordShapes';
 import { totalsAreExact } from './totals';
 import type { Ledger, Settings } from './types';

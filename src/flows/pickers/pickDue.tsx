@@ -6,9 +6,9 @@ import { openSheet } from '@/components/sheets/sheetStack';
 import { Amount } from '@/components/ui/Amount';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useFormats } from '@/components/ui/formats';
-import { Stack } from '@/components/ui/layout';
 import { Row } from '@/components/ui/Row';
 import { Caption } from '@/components/ui/Text';
+import { Figures } from '@/components/ui/TwoSides';
 import { standingOf, type Account } from '@/domain/payments/account';
 import { dueSearchText } from '@/domain/payments/paymentFilter';
 import { facts } from '@/domain/text/phrases';
@@ -41,10 +41,10 @@ export function DueSheet({ accounts, onPick, ...sheet }: DueSheetProps): ReactNo
       renderItem={(account) => {
         const { label, tone } = STANDING_LOOKS[standingOf(account, today)];
         const value = (
-          <Stack gap={0} align="flex-end">
+          <Figures>
             <Amount value={account.balance} />
             <Caption tone={tone}>{facts(label, days.short(account.due.dueDate))}</Caption>
-          </Stack>
+          </Figures>
         );
         return (
           <Row

@@ -1,7 +1,8 @@
 /** Runs in the page. Lists amounts that wrap or are cut, text that leaves its box, and targets under 44 high. */
 export function findLayoutFaults() {
   const isLive = (element) =>
-    element.checkVisibility() && !element.closest('[inert], [aria-hidden=true], [role=img]');
+    element.checkVisibility({ visibilityProperty: true }) &&
+    !element.closest('[inert], [aria-hidden=true], [role=img]');
   const scrollsAcross = (element) =>
     element && (getComputedStyle(element).overflowX === 'auto' || scrollsAcross(element.parentElement));
   const faults = [];
@@ -13,6 +14,7 @@ export function findLayoutFaults() {
     const isCut = text.scrollWidth > text.clientWidth + 1;
     if (isAmount && (isCut || box.height > 1.6 * parseFloat(getComputedStyle(text).lineHeight)))
       faults.push(`amount cut or wrapped: ${words}`);
+    if (isCut && getComputedStyle(text).overflowX === 'visible') faults.push(`text spills: ${words}`);
     if (isCut && text.dataset.testid === 'button-text') faults.push(`button label cut: ${words}`);
     if (!scrollsAcross(text) && (box.right > innerWidth + 1 || box.left < -1))
       faults.push(`off the screen: ${words}`);
@@ -20,6 +22,8 @@ export function findLayoutFaults() {
   for (const control of [
     ...document.querySelectorAll('button, input, [role=tab], [role=radio], [role=checkbox], [role=switch]'),
   ].filter(isLive)) {
+    if (control.inputMode === 'decimal' && control.scrollWidth > control.clientWidth + 1)
+      faults.push(`amount cut: ${control.value}`);
     if (control.getBoundingClientRect().height < 43.5)
       faults.push(`target too small: ${control.ariaLabel ?? control.textContent}`);
   }
@@ -29,7 +33,10 @@ export function findLayoutFaults() {
 /** Runs in the page. How much taller the window must be for the screen to need no scrolling. */
 export function hiddenHeight() {
   const scrollers = [...document.querySelectorAll('[role=main] div')].filter(
-    (element) => !element.closest('[inert]') && getComputedStyle(element).overflowY === 'auto',
+    (element) =>
+      element.checkVisibility({ visibilityProperty: true }) &&
+      !element.closest('[inert]') &&
+      getComputedStyle(element).overflowY === 'auto',
   );
   return Math.min(
     Math.max(0, ...scrollers.map((element) => element.scrollHeight - element.clientHeight)),

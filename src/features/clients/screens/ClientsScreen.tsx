@@ -4,10 +4,10 @@ import { SearchList } from '@/components/sheets/SearchSheet';
 import { Amount } from '@/components/ui/Amount';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useFormats } from '@/components/ui/formats';
-import { Stack } from '@/components/ui/layout';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { Caption } from '@/components/ui/Text';
+import { Figures } from '@/components/ui/TwoSides';
 import { clientsOf, type Client } from '@/domain/clients/clients';
 import { countOf, facts } from '@/domain/text/phrases';
 import { matcherFor, searchText } from '@/domain/text/searchText';
@@ -50,17 +50,12 @@ function ClientRow({
   client: Client;
   onOpen(): void;
 }): ReactNode {
-  const { money } = useFormats();
   const value = (
-    <Stack gap={0} align="flex-end">
+    <Figures>
       <Amount value={outstanding} share={0.42} tone={outstanding > 0 ? undefined : 'grey'} />
-      {overdue > 0 && (
-        <Caption tone="red">
-          {overdue === outstanding ? 'overdue' : `${money.format(overdue)} overdue`}
-        </Caption>
-      )}
-      {credit > 0 && <Caption tone="blue">{money.format(credit)} credit</Caption>}
-    </Stack>
+      {overdue > 0 && <Caption tone="red">{overdue === outstanding ? 'overdue' : 'part overdue'}</Caption>}
+      {credit > 0 && <Caption tone="blue">has credit</Caption>}
+    </Figures>
   );
   return (
     <Row

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { Sheet } from '@/components/sheets/Sheet';
 import { openSheet } from '@/components/sheets/sheetStack';
 import { Amount } from '@/components/ui/Amount';
@@ -9,7 +10,6 @@ import { FLOWS, type CashBar, type Flow } from '@/domain/summary/cashFlow';
 import { capitalise } from '@/domain/text/phrases';
 import { useGo } from '@/flows/useGo';
 import type { PaymentsParams } from '@/navigation/routes';
-import type { ReactNode } from 'react';
 
 const LOOKS = {
   received: { icon: 'moneyIn', tone: 'green', segment: 'receipts' },

@@ -34,7 +34,7 @@ export function LargestDues({ accounts }: { accounts: readonly Account[] }): Rea
                 days.short(due.dueDate),
               )}
               lines={2}
-              value={<Amount value={balance} share={0.32} />}
+              value={<Amount value={balance} share={0.4} />}
               action={<RecordButton account={account} onRecord={go.dueActions.onRecord} />}
               onPress={() => go.dueActions.onOpen(due.id)}
             />

@@ -50,10 +50,10 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'center',
-    rowGap: 10,
+
     paddingHorizontal: 4,
-    paddingVertical: 14,
+    paddingVertical: 9,
   },
-  count: { flexGrow: 1, alignItems: 'center', gap: 5 },
-  third: { flexGrow: 0, minWidth: '33%', paddingHorizontal: 6 },
+  count: { flexGrow: 1, alignItems: 'center', gap: 5, paddingVertical: 5 },
+  third: { flexGrow: 0, minWidth: '33%', paddingHorizontal: 10 },
 });

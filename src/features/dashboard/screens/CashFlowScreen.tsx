@@ -2,11 +2,11 @@ import { useState, type ReactNode } from 'react';
 import { Group } from '@/components/ui/Card';
 import { ChipChoice } from '@/components/ui/Chip';
 import { useFormats } from '@/components/ui/formats';
-import { Stack } from '@/components/ui/layout';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { Caption } from '@/components/ui/Text';
+import { Figures } from '@/components/ui/TwoSides';
 import { activeYears, cashFlow, FLOWS, monthsView, weeksView, yearView } from '@/domain/summary/cashFlow';
 import { useGo } from '@/flows/useGo';
 import { useShownLedger } from '@/flows/useShownLedger';
@@ -54,11 +54,7 @@ export function CashFlowScreen(): ReactNode {
               <Row
                 key={bar.period.from}
                 title={days.period(bar.period)}
-                value={
-                  <Stack gap={0} align="flex-end">
-                    {flows.length > 0 ? figures : <Caption>Nothing</Caption>}
-                  </Stack>
-                }
+                value={<Figures>{flows.length > 0 ? figures : <Caption>Nothing</Caption>}</Figures>}
                 trailing={null}
                 onPress={() => showBar(bar)}
               />

@@ -3,10 +3,10 @@ import { Amount } from '@/components/ui/Amount';
 import { Group } from '@/components/ui/Card';
 import { useFormats } from '@/components/ui/formats';
 import { GrowingGroup } from '@/components/ui/GrowingGroup';
-import { Stack } from '@/components/ui/layout';
 import { Row } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
 import { Caption } from '@/components/ui/Text';
+import { Figures } from '@/components/ui/TwoSides';
 import type { Ledger, Method } from '@/domain/ledger/types';
 import { DEDUCTION_NAMES } from '@/domain/ledger/words';
 import type { Account } from '@/domain/payments/account';
@@ -93,14 +93,14 @@ function Line({ dueId, line }: { dueId: string; line: StatementLine }): ReactNod
       )}
       lines={2}
       value={
-        <Stack gap={0} align="flex-end">
+        <Figures>
           <Amount sign={line.raises ? '+' : '−'} value={line.amount} />
           {line.net < 0 ? (
             <Caption tone="blue">{money.format(-line.net)} credit</Caption>
           ) : (
             <Caption>{money.format(line.net)} left</Caption>
           )}
-        </Stack>
+        </Figures>
       }
       trailing={null}
       onPress={() => (receiptId ? go.to('ReceiptEditor', { receiptId }) : correctLine(dueId, line, title))}

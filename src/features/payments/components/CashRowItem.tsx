@@ -3,9 +3,9 @@ import { ClientTile } from '@/components/ClientTile';
 import { whoseDue } from '@/components/DueRow';
 import { Amount } from '@/components/ui/Amount';
 import { useFormats } from '@/components/ui/formats';
-import { Stack } from '@/components/ui/layout';
 import { Row } from '@/components/ui/Row';
 import { Caption } from '@/components/ui/Text';
+import { Figures } from '@/components/ui/TwoSides';
 import { METHOD_NAMES } from '@/domain/ledger/words';
 import type { CashRow } from '@/domain/payments/receiptList';
 import { facts } from '@/domain/text/phrases';
@@ -29,7 +29,7 @@ export function CashRowItem({ row }: { row: CashRow }): ReactNode {
       }
       lines={1}
       value={
-        <Stack gap={0} align="flex-end">
+        <Figures>
           {row.kind === 'payment' ? (
             <Amount value={row.payment.amount} tone="green" share={0.42} />
           ) : (
@@ -41,7 +41,7 @@ export function CashRowItem({ row }: { row: CashRow }): ReactNode {
               row.kind === 'payment' ? METHOD_NAMES[row.payment.lead.method] : 'Refund',
             )}
           </Caption>
-        </Stack>
+        </Figures>
       }
       trailing={null}
       onPress={() =>

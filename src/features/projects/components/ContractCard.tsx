@@ -4,17 +4,15 @@ import { Amount } from '@/components/ui/Amount';
 import { Link } from '@/components/ui/Button';
 import { Card, Rule } from '@/components/ui/Card';
 import { useFormats } from '@/components/ui/formats';
-import { Columns, Inline, Stack } from '@/components/ui/layout';
+import { Inline, Stack } from '@/components/ui/layout';
 import { Meter } from '@/components/ui/Meter';
 import { Caption } from '@/components/ui/Text';
 import type { Bundle } from '@/domain/ledger/types';
 import { contractFigures } from '@/domain/projects/contract';
 import { usePalette } from '@/theme/usePalette';
-import { useRoom } from '@/theme/useRoom';
 
 export function ContractCard({ bundle, onPlan }: { bundle: Bundle; onPlan(): void }): ReactNode {
   const palette = usePalette();
-  const { isCramped } = useRoom();
   const { money, today } = useFormats();
   const figures = contractFigures(bundle, today);
   const { contractValue } = bundle.project;
@@ -41,14 +39,14 @@ export function ContractCard({ bundle, onPlan }: { bundle: Bundle; onPlan(): voi
         </Inline>
       </Stack>
       <Meter height={12} parts={parts} rest={figures.noDueYet} />
-      <Columns>
+      <Inline wrap style={{ rowGap: 8 }}>
         {parts.map(({ label, size, color }) => (
-          <Stack key={label} gap={0}>
+          <Stack key={label} gap={0} style={{ flexGrow: 1, minWidth: '30%' }}>
             <Key label={label} style={{ backgroundColor: color }} />
-            <Amount value={size} share={isCramped ? 0.9 : 0.3} />
+            <Amount value={size} share={0.47} />
           </Stack>
         ))}
-      </Columns>
+      </Inline>
       {remarks.length > 0 && (
         <>
           <Rule />

@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { STATUS_LOOKS } from '@/components/looks';
+import type { Look } from '@/components/ui/Badge';
 import { Link } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import type { Look } from '@/components/ui/Badge';
 import { useFormats, type Formats } from '@/components/ui/formats';
 import { Stack } from '@/components/ui/layout';
 import { Caption, Text } from '@/components/ui/Text';

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { STATUS_LOOKS } from '@/components/looks';
-import { Card } from '@/components/ui/Card';
 import { Badge } from '@/components/ui/Badge';
+import { Card } from '@/components/ui/Card';
 import { ChipChoice, type Choice } from '@/components/ui/Chip';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useFormats } from '@/components/ui/formats';
