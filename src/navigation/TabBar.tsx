@@ -13,6 +13,8 @@ import { usePalette } from '@/theme/usePalette';
 import { useRoom } from '@/theme/useRoom';
 import type { TabRoutes } from './routes';
 
+export const TAB_BAR_HEIGHT = 74;
+
 type TabName = keyof TabRoutes;
 
 const TAB_SYMBOLS: Record<TabName, IconName> = {
@@ -109,8 +111,16 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', alignItems: 'center', paddingTop: 6 },
-  half: { flex: 1, flexDirection: 'row', borderRadius: 26 },
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    pointerEvents: 'box-none',
+  },
+  half: { flex: 1, flexDirection: 'row', borderRadius: 26, boxShadow: SHADOW },
   tab: { flexGrow: 1, height: 52, alignItems: 'center', gap: 1, borderRadius: 21 },
   tightLabel: { letterSpacing: -0.4 },
   add: { aspectRatio: 1, alignItems: 'center', borderRadius: RADIUS.pill, boxShadow: SHADOW },

@@ -1,8 +1,8 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useLayoutEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MARGIN } from '@/theme/shape';
 import { GroupSlice } from './Card';
+import { useClearance } from './clearance';
 import { Section } from './Section';
 import { Text } from './Text';
 
@@ -56,7 +56,7 @@ export function List<Item>({
   header,
   empty,
 }: ListProps<Item>): ReactNode {
-  const insets = useSafeAreaInsets();
+  const paddingBottom = useClearance();
   const list = useRef<FlashListRef<Cell<Item>>>(null);
   const [reach, setReach] = useState({ subject, cells: FIRST_CELLS });
   const most = reach.subject === subject ? reach.cells : FIRST_CELLS;
@@ -91,7 +91,7 @@ export function List<Item>({
       ListHeaderComponent={header}
       ListEmptyComponent={empty}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={{ paddingHorizontal: MARGIN, paddingBottom: insets.bottom + MARGIN }}
+      contentContainerStyle={{ paddingHorizontal: MARGIN, paddingBottom }}
     />
   );
 }

@@ -8,6 +8,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GAP, MARGIN } from '@/theme/shape';
 import { usePalette } from '@/theme/usePalette';
+import { useClearance } from './clearance';
 import { Header, type HeaderProps } from './Header';
 import { RevealContext } from './reveal';
 
@@ -30,7 +31,7 @@ export function Screen({ footer, hasOwnList, children, ...header }: ScreenProps)
         scroller.current?.scrollTo({ y: Math.max(y - MARGIN, 0) }),
       );
   });
-  const bottom = insets.bottom + MARGIN;
+  const bottom = useClearance();
 
   return (
     <View role="main" style={[styles.fill, { paddingTop: insets.top, backgroundColor: palette.page }]}>
