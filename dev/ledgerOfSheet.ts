@@ -3,7 +3,7 @@ import { emptyLedger } from '@/domain/ledger/document';
 import { REFUSALS } from '@/domain/ledger/refusals';
 import type { Ledger } from '@/domain/ledger/types';
 import { moneyFormat } from '@/domain/money/moneyFormat';
-import { MAIN_FIELDS } from '@/domain/spreadsheets/headings';
+import { FIELD_NAMES, MAIN_FIELDS } from '@/domain/spreadsheets/headings';
 import { importDues } from '@/domain/spreadsheets/importDues';
 import { planImport } from '@/domain/spreadsheets/importPlan';
 import type { ColumnChoices } from '@/domain/spreadsheets/matchColumns';
@@ -28,9 +28,10 @@ export function orRefuse<Read extends { ok: true }>(read: Read | Unreadable): Re
 function columnChoices(pairs: readonly string[], { headings }: Table): ColumnChoices {
   return Object.fromEntries(
     pairs.map((pair) => {
-      const [, name, heading = ''] = /^(\w+)=(.+)$/.exec(pair) ?? [];
-      if (!MAIN_FIELDS.some((field) => field === name))
+      const [, name, heading = ''] = /^(\w+)=(.*)$/.exec(pair) ?? [];
+      if (!Object.hasOwn(FIELD_NAMES, name ?? ''))
         throw new Error(`--column takes FIELD=HEADING, where FIELD is one of ${MAIN_FIELDS.join(', ')}.`);
+      if (heading === '') return [name, null];
       const column = headings.map(searchText).indexOf(searchText(heading));
       if (column < 0)
         throw new Error(`No column is headed “${heading}”. The headings are: ${headings.join(', ')}.`);
@@ -54,7 +55,7 @@ export function ledgerOfSheet(read: ReadTable, { today, locale, currency, column
       reading.doubts
         .map(
           (doubt) =>
-            `${describeDoubt(doubt, table)} ${doubt.kind === 'column' ? `Name it with --column ${doubt.field}=HEADING.` : 'The file is ambiguous.'}`,
+            `${describeDoubt(doubt, table)} ${doubt.kind === 'column' ? `Name it with --column ${doubt.field}=HEADING, or with no heading if there is none.` : 'The file is ambiguous.'}`,
         )
         .join('\n'),
     );

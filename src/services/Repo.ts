@@ -1,7 +1,10 @@
-import type { StoredDocument } from '@/domain/ledger/document';
+import type { DeviceState, StoredDocument } from '@/domain/ledger/document';
 
 export type Loaded =
-  { kind: 'found'; document: StoredDocument } | { kind: 'empty' } | { kind: 'unreadable' | 'gone' | 'newer' };
+  | { kind: 'found'; document: StoredDocument }
+  | { kind: 'empty' }
+  // `device` is there if that much could be read, so that a recovery keeps Pro.
+  | { kind: 'unreadable' | 'gone' | 'newer'; device?: DeviceState };
 
 /** One JSON document: loaded whole, and saved all or nothing. */
 export interface Repo {

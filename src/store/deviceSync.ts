@@ -21,6 +21,7 @@ export function createDeviceSync(books: Books): DeviceSync {
   const enqueue = createQueue();
   let waiting: Promise<void> | undefined;
   let isBehind = false;
+  let isFirst = true;
 
   return {
     // A run reads the state when it starts, so one that is still waiting serves every caller.
@@ -28,7 +29,10 @@ export function createDeviceSync(books: Books): DeviceSync {
       (waiting ??= enqueue(async () => {
         waiting = undefined;
         if (books.state.getState().phase !== 'ready') return;
-        const results = await Promise.allSettled([syncWidget(books), syncReminders(books)]);
+        const results = await Promise.allSettled([
+          syncWidget(books),
+          syncReminders(books, isFirst).then(() => (isFirst = false)),
+        ]);
         isBehind = results.some(({ status }) => status === 'rejected');
       })),
     isBehind: () => isBehind,

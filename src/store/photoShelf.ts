@@ -1,6 +1,7 @@
 import { photoNames } from '@/domain/backup/photos';
 import { BACKUP_LIMITS, bytesInBase64 } from '@/domain/backup/readBackup';
 import { sumOf } from '@/domain/money/amount';
+import type { Vault } from '@/services/Files';
 import type { Books } from './books';
 
 /** Photos that no ledger refers to yet, such as those of an open form. They are safe from sweeps until released. */
@@ -20,8 +21,7 @@ export interface PhotoShelf {
 
 const EXTENSION = '.jpg';
 
-export function createPhotoShelf({ services, state }: Books): PhotoShelf {
-  const { vault } = services.files;
+export function createPhotoShelf({ services, state }: Books, vault: Vault): PhotoShelf {
   const held = new Set<string>();
 
   return {

@@ -1,5 +1,6 @@
 import type { Ledger } from '@/domain/ledger/types';
 import type { Books, Failed, Saved } from './books';
+import type { KeepingVault } from './keptFiles';
 import type { PhotoShelf } from './photoShelf';
 import type { Queue } from './queue';
 import type { SafetyCopy } from './safetyCopy';
@@ -15,11 +16,16 @@ export interface Safekeeping {
   deleteEverything(): Promise<Saved | Failed>;
 }
 
+interface Parts {
+  vault: KeepingVault;
+  safetyCopy: SafetyCopy;
+  photos: PhotoShelf;
+  fileQueue: Queue;
+}
+
 export function createSafekeeping(
   books: Books,
-  safetyCopy: SafetyCopy,
-  photos: PhotoShelf,
-  fileQueue: Queue,
+  { vault, safetyCopy, photos, fileQueue }: Parts,
 ): Safekeeping {
   const { state, services } = books;
   let timer: ReturnType<typeof setTimeout> | undefined;
@@ -35,6 +41,8 @@ export function createSafekeeping(
       await photos.sweep(
         isWorthCopying ? await safetyCopy.write(ledger, services.now().toISOString()) : new Set(),
       );
+      // This finishes a wipe that was cut off.
+      if (!isWorthCopying) await services.files.clearCache();
       copied = ledger;
     }).catch(() => undefined);
   };
@@ -51,6 +59,7 @@ export function createSafekeeping(
         // The copy goes first: if the app is cut off here, it is simply made again from the ledger.
         copied = undefined;
         refreshSoon();
+        await vault.keepNothing();
         await safetyCopy.remove();
         const wiped = await books.wipe();
         if (wiped.kind === 'saved')

@@ -1,7 +1,9 @@
+import type { Repo } from '@/services/Repo';
 import type { Services } from '@/services/Services';
 import { createBackups, type Backups } from './backups';
 import { createBooks, type Books } from './books';
 import { createDeviceSync } from './deviceSync';
+import { withKeptFiles } from './keptFiles';
 import { createPhotoShelf, type PhotoShelf } from './photoShelf';
 import { createPro, type Pro } from './pro';
 import { createQueue } from './queue';
@@ -24,12 +26,15 @@ export interface Store extends Books {
 }
 
 export function createStore(services: Services): Store {
-  const books = createBooks(services);
+  const vault = withKeptFiles(services.files.vault);
+  const recover: Repo['recover'] = (document) =>
+    vault.keepEverything().then(() => services.repo.recover(document));
+  const books = createBooks({ ...services, repo: { ...services.repo, recover } });
   const { state } = books;
   const fileQueue = createQueue();
-  const photos = createPhotoShelf(books);
-  const safetyCopy = createSafetyCopy(services.files.vault);
-  const safekeeping = createSafekeeping(books, safetyCopy, photos, fileQueue);
+  const photos = createPhotoShelf(books, vault);
+  const safetyCopy = createSafetyCopy(vault);
+  const safekeeping = createSafekeeping(books, { vault, safetyCopy, photos, fileQueue });
   const sync = createDeviceSync(books);
   const pro = createPro(books);
 
@@ -55,7 +60,8 @@ export function createStore(services: Services): Store {
     async open() {
       const loaded = await services.repo.load();
       if (loaded.kind === 'found') return state.setState({ ...loaded.document, phase: 'ready' });
-      if (loaded.kind !== 'empty') return state.setState({ phase: loaded.kind });
+      if (loaded.kind !== 'empty')
+        return state.setState(({ device }) => ({ phase: loaded.kind, device: loaded.device ?? device }));
       // Android deletes a database that it cannot open, so an empty one does not prove a first launch.
       state.setState({
         phase: await safetyCopy.exists().then(

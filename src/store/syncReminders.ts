@@ -9,7 +9,10 @@ const REMEMBER_FIRED_MS = 48 * 60 * 60 * 1000;
  * Makes the device's pending notifications match the ledger. It starts from what the device says is
  * pending, so whatever an earlier run left half done, this one completes.
  */
-export async function syncReminders({ services, state, updateDevice }: Books): Promise<void> {
+export async function syncReminders(
+  { services, state, updateDevice }: Books,
+  isFirst: boolean,
+): Promise<void> {
   const { notifier } = services;
   const permission = await notifier.permission();
   state.setState({ permission });
@@ -17,11 +20,14 @@ export async function syncReminders({ services, state, updateDevice }: Books): P
 
   const { ledger, device } = state.getState();
   const now = services.now();
-  const fired = device.reminders.filter(({ fireAt }) => {
-    const age = now.getTime() - Date.parse(fireAt);
-    return age >= 0 && age < REMEMBER_FIRED_MS;
+  const fired = device.reminders.flatMap((reminder) => {
+    const age = now.getTime() - Date.parse(reminder.fireAt);
+    return (age >= 0 || reminder.hasFired) && Math.abs(age) < REMEMBER_FIRED_MS
+      ? [{ ...reminder, hasFired: true }]
+      : [];
   });
-  const plan = planReminders(ledger, now, new Set(fired.map(({ id }) => id)));
+  const firedIds = new Set(fired.map(({ id }) => id));
+  const plan = planReminders(ledger, now, firedIds);
   const notices = permission === 'granted' ? plan.notices : [];
   const wanted = new Set(notices.map(({ reminder }) => reminder.osNotificationId));
 
@@ -41,14 +47,16 @@ export async function syncReminders({ services, state, updateDevice }: Books): P
       .filter(({ reminder }) => !stuck.has(reminder.id))
       .map(async ({ reminder, title, body }) => {
         const current = pending.get(reminder.osNotificationId);
-        if (current?.title !== title || current.body !== body)
+        // A force stop on Android clears the alarms but not the library's list, so each start sets them all again.
+        if (isFirst || current?.title !== title || current.body !== body)
           await notifier.schedule(reminder.osNotificationId, new Date(reminder.fireAt), title, body);
         return reminder;
       }),
   );
 
-  const stillSet = device.reminders.filter((reminder) => fired.includes(reminder) || stuck.has(reminder.id));
+  const stillSet = device.reminders.filter(({ id }) => stuck.has(id) && !firedIds.has(id));
   const reminders = [
+    ...fired,
     ...stillSet,
     ...scheduled.flatMap((result) => (result.status === 'fulfilled' ? result.value : [])),
   ];
@@ -58,11 +66,5 @@ export async function syncReminders({ services, state, updateDevice }: Books): P
 }
 
 function areSame(a: readonly Reminder[], b: readonly Reminder[]): boolean {
-  return (
-    a.length === b.length &&
-    a.every(
-      ({ osNotificationId, offsetDays }, at) =>
-        osNotificationId === b[at]?.osNotificationId && offsetDays === b[at].offsetDays,
-    )
-  );
+  return JSON.stringify(a) === JSON.stringify(b);
 }

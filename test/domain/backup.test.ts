@@ -188,3 +188,17 @@ test('however a backup is damaged, the reader gives a usable ledger or a refusal
   );
   expect(outcomes.size).toBe(2);
 });
+
+test('a history that is mended twice still gives a backup that can be read', () => {
+  const text = ['on_hold', 'pipeline'].reduce(
+    (before, status) =>
+      backupText(readBackup(before.replace(/"status": ?"\w+"/, `"status":"${status}"`)).backup.ledger, ''),
+    VERSION_1,
+  );
+  expect(readBackup(text).backup.ledger.bundles[0].statusChanges.map(({ to }) => to)).toEqual([
+    'awarded',
+    'completed',
+    'on_hold',
+    'pipeline',
+  ]);
+});

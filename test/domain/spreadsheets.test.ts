@@ -280,3 +280,70 @@ test('whatever a file holds, every row is accounted for and the ledger stays val
   );
   expect(imported).toBeGreaterThan(500);
 });
+
+describe('files from other tools', () => {
+  const row = (headings, ...rows) =>
+    [`Client,Due date,${headings}`, ...rows.map((cells) => `Acme,2027-01-20,${cells}`)].join('\n');
+
+  test.each([
+    ['run-together headings', row('Total,InvoiceAmountPaid,InvoiceAmountDue', '1200,400,800'), 80_000],
+    ['short forms', row('Amt,Amt Paid,Date Paid', '1000,400,2027-01-05'), 60_000],
+    ['a note on the format', row('Amount,Paid Y/N', '500,Y', '300,N'), 30_000],
+    [
+      'numbers that are not money',
+      row('Amount,Due (days),% Paid,Payment #,TDS %', '500,30,100,1,10'),
+      50_000,
+    ],
+    ['net, tax and gross', row('Amount (excl. VAT),VAT,Amount (incl. VAT)', '100,20,120'), 12_000],
+    ['rows told apart only by an unknown column', row('Amount,Site', '250,North', '250,South'), 50_000],
+    ['a status beside a tick', row('Amount,Paid,Status', '500,FALSE,Written off', '300,FALSE,Sent'), 30_000],
+    ['words in the date paid', row('Amount,Date paid', '500,N/A', '300,Unpaid', '200,2027-01-05'), 80_000],
+    ['a negative balance', row('Amount,Paid,Balance', '500,600,-100', '300,0,300'), 30_000],
+    ['whole amounts with a dash', row('Amount', '"5,000/-"'), 500_000],
+    ['a trailing separator', row('Invoice,Amount', '101,500,'), 50_000],
+    [
+      'a template’s unfilled rows and titles',
+      `${row('Amount,Paid', '500,FALSE')}\n,,,FALSE\nFebruary 2027,,,\n,,$0.00,`,
+      50_000,
+    ],
+    ['a dated totals line', `${row('Amount', '100', '200')}\nTotal,2027-01-21,300`, 30_000],
+    [
+      'a summary above the header',
+      `Invoiced,Received,Outstanding,Total\n9,4,5,9\n\n${row('Amount', '500')}`,
+      50_000,
+    ],
+  ])('with %s import with nothing left out', (_, text, outstanding) => {
+    expect(bringIn(text)).toMatchObject({ plan: { outstanding, leftOut: [] } });
+  });
+
+  test.each([
+    ['amount', row('Total,Amount', '3000,1000', '3000,2000')],
+    ['received', row('Amount,Payment 1,Payment 2', '1000,400,600')],
+    ['currency', row('Amount,Billing currency', '1000,JPY')],
+    ['dueDate', 'Client,Amount,Date,Expected payment date\nAcme,5,2027-01-01,2027-01-31'],
+  ])('ask which column holds the %s rather than guess', (field, text) => {
+    expect(bringIn(text).doubts).toMatchObject([{ kind: 'column', field }]);
+  });
+
+  test.each([
+    [/another currency/, row('€ Amount', '5')],
+    [/not a real date/, 'Client,Amount,Due date,Notes\nAcme,200,On receipt,50% of total'],
+    [/more cells/, row('Amount,Notes', '$1,200.00')],
+    [/no amount/, `${row('Amount', '5')}\nBeta;200;2027-01-20`],
+  ])('leave a row out for %s', (cause, text) => {
+    expect(bringIn(text).plan.leftOut).toMatchObject([{ cause: expect.stringMatching(cause) }]);
+  });
+
+  test('are refused if they hold two tables, or payments rather than dues', () => {
+    const money = exportSheet(
+      new Books().project('p').due('p', 'a', 9).receipt('a', 9).ledger,
+      { kind: 'money' },
+      moneyIn(),
+      TODAY,
+    ).text;
+    expect(bringIn(money).flaw).toMatch(/Import the “Dues” file/);
+    expect(bringIn(`${row('Amount,Paid', '5,1')}\nClient,Due date,Paid,Amount`).flaw).toMatch(
+      /Row 3 starts a second table/,
+    );
+  });
+});

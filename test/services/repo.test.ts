@@ -204,7 +204,7 @@ test.each([
   const { storage, repo } = await holding(OLD);
   damage(storage.values);
   const unread = [...storage.values.values()];
-  expect(await repo.load()).toEqual({ kind });
+  expect(await repo.load()).toEqual({ kind, device: kind === 'unreadable' ? NEW_DEVICE : undefined });
 
   await repo.recover(NEW);
   await repo.load();

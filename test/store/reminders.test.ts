@@ -144,3 +144,18 @@ test('a sync that failed halfway is completed by the next', async () => {
   await phone.returnAt(`${TODAY}T10:05`);
   expect(phone.times().map((time) => time.slice(5, 10))).toEqual(['02-13', '02-19', '02-20']);
 });
+
+test('a clock that is set back does not repeat a reminder', async () => {
+  const phone = await startAt(`${TODAY}T08:00`, site({ deadline: TODAY }));
+  for (const time of ['09:01', '08:02', '09:05']) await phone.returnAt(`${TODAY}T${time}`);
+  expect(phone.notifier.delivered).toHaveLength(1);
+});
+
+test('each start sets the pending reminders again, in case the system has dropped their alarms', async () => {
+  const phone = await startAt(`${TODAY}T08:00`, site({ deadline: TODAY }));
+  await phone.start();
+  expect([phone.notifier.calls.map(([call]) => call), phone.times().length]).toEqual([
+    ['schedule', 'schedule'],
+    1,
+  ]);
+});

@@ -135,3 +135,17 @@ describe('the safety copy', () => {
     expect(phone.vault.files.size).toBe(0);
   });
 });
+
+test('recovering from a backup keeps the unread ledger’s photos and safety copy, until a wipe', async () => {
+  const { phone, store } = await withPhoto();
+  await store.safekeeping.refresh();
+  phone.disk.failsReads = true;
+  const recovered = await phone.start();
+  await restore(recovered, VERSION_1);
+  for (const id of ['1', '2', '3'])
+    await recovered.commit(createProject(id, { name: id })).then(recovered.safekeeping.refresh);
+  expect([...phone.vault.files.keys()]).toEqual(expect.arrayContaining(['old.jpg', 'safety-1.json']));
+
+  await recovered.safekeeping.deleteEverything();
+  expect(phone.vault.files.size).toBe(0);
+});

@@ -72,7 +72,7 @@ function readList(file: Record<string, unknown>, name: string, shape: Shape): Fl
 function unbrokenHistory({ project, statusChanges }: Bundle): StatusChange[] {
   const changes = statusChanges.slice().sort((a, b) => compare(a.at, b.at));
   const made = (role: string, to: Project['status'], at: string): StatusChange => ({
-    id: `${role}-${project.id.slice(8 - LIMITS.id)}`,
+    id: `${role}-${changes.length}-${project.id.slice(16 - LIMITS.id)}`,
     projectId: project.id,
     to,
     at,

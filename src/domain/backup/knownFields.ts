@@ -16,7 +16,8 @@ export function readInstant(value: unknown): Instant | undefined {
 export function knownFields(record: Record<string, unknown>, { fields }: Shape): Record<string, unknown> {
   const known: Record<string, unknown> = {};
   for (const { name, isOptional } of fields) {
-    const value = record[name];
+    const given = record[name];
+    const value = typeof given === 'string' && given.trim() === '' ? '' : given;
     if (value === undefined || value === null || (isOptional && (value === '' || value === 0))) continue;
     // Date.parse takes 30 February, so a bad moment is cut down to what the shape's check will refuse.
     known[name] =

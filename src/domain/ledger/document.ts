@@ -18,6 +18,8 @@ export interface Reminder {
   fireAt: Instant;
   osNotificationId: string;
   offsetDays: number;
+  /** Remembered, because a clock can be set back. */
+  hasFired?: boolean;
 }
 
 /** What belongs to this phone rather than to the books. Undo and backups leave it alone. */

@@ -35,7 +35,8 @@ export const REMINDER_SHAPE = shape<Reminder>(
     maybe.id(of.paymentDueId, 'paymentDueId') ??
     is.instant(of.fireAt, 'fireAt') ??
     is.line(of.osNotificationId, 'osNotificationId') ??
-    is.offset(of.offsetDays, 'offsetDays'),
+    is.offset(of.offsetDays, 'offsetDays') ??
+    maybe.flag(of.hasFired, 'hasFired'),
 );
 
 /** The fields of every kind of record, for a ledger whose amounts have that many decimals. */

@@ -55,7 +55,8 @@ export function readAmountCell(cell: string, decimalMark: DecimalMark, money: Mo
 
   // With the mark settled, a group mark raises no doubt, and spare zeros such as those of "12.5000" change nothing.
   const spareZeros = new RegExp(`(\\d\\${decimalMark}\\d{${money.digits}})0+(?!\\d)`);
-  const plain = plainNumerals(cell);
+  // "500,-" and "5,000/-" are whole amounts.
+  const plain = plainNumerals(cell).replace(/(\d)[.,/]--?(?!\d)/, '$1');
   const text =
     found && found.mark !== decimalMark
       ? plain.replace(/(\d)[.,](\d)/, '$1$2')

@@ -30,6 +30,9 @@ export function assumptionsOf(
   ).length;
   const creditFromOutside = sumOf(plan.rows, ({ settlement }) => settlement.movedIn - settlement.movedOut);
 
+  const used = Object.values(reading.columns);
+  const unused = table.headings.filter((heading, at) => heading && !used.includes(at)).map(quote);
+
   return [
     `Amounts are in ${money.currency}.`,
     ...[...new Set(Object.values(reading.marks))].map(
@@ -39,8 +42,10 @@ export function assumptionsOf(
       ([column, order]) =>
         `Dates under ${quote(table.headings[Number(column)] ?? '')} are ${DAY_ORDER_NAMES[order]}.`,
     ),
+    unused.length > 0 && `Columns not used: ${listOf(unused)}.`,
     table.linesAbove > 0 && `Passed over: ${countOf(table.linesAbove, 'line')} above the headings.`,
-    plan.totalsLines.length > 0 && `Totals or repeated headings, not dues: ${rowsNamed(plan.totalsLines)}.`,
+    plan.totalsLines.length > 0 &&
+      `Totals, titles or unfilled rows, not dues: ${rowsNamed(plan.totalsLines)}.`,
     project === undefined && 'Each client’s dues go into a project named after the client.',
     `Rows are one due only when project, label, amount and due date all match.${plan.merged.length > 0 ? ` Counted once: ${rowsNamed(plan.merged)}.` : ''}`,
     plan.known.length > 0 && `Already in Paidmark and left as they are: ${rowsNamed(plan.known)}.`,

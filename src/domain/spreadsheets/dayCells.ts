@@ -42,6 +42,11 @@ function dayFrom(year = '', month: string | number = '', date = ''): Day | undef
   return isDay(day) ? day : undefined;
 }
 
+/** A spreadsheet's own number for a day, from 1982 to 2064. */
+export function isSerialDay(cell: string): boolean {
+  return /^[3-5]\d{4}(?:[.,]\d+)?$/.test(cell);
+}
+
 export function readDay(cell: string, order: DayOrder, locale: string): Day | undefined {
   const text = bare(cell);
   const [, year, month, date, packedMonth, packedDate] = YEAR_FIRST.exec(text) ?? [];
@@ -55,8 +60,7 @@ export function readDay(cell: string, order: DayOrder, locale: string): Day | un
         ? dayFrom(third, second, first)
         : dayFrom(third, first, second);
 
-  // A spreadsheet's serial number, from 1982 to 2064.
-  if (/^[3-5]\d{4}(?:[.,]\d+)?$/.test(text)) return plusDays(SPREADSHEET_EPOCH, parseInt(text, 10));
+  if (isSerialDay(text)) return plusDays(SPREADSHEET_EPOCH, parseInt(text, 10));
   return readNamedMonth(searchText(text), locale);
 }
 

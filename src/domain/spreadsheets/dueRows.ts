@@ -2,13 +2,13 @@ import { plusDays, type Day } from '../days/day';
 import { monthAround } from '../days/period';
 import { fitsIn, LIMITS } from '../ledger/limits';
 import type { Minor } from '../money/amount';
-import { netAfter, type Settlement } from '../payments/account';
+import type { Settlement } from '../payments/account';
 import { quote } from '../text/phrases';
 import { tidy } from '../text/searchText';
 import { isOwnCurrency } from './amountCells';
-import { NON_CASH_FIELDS } from './headings';
 import type { Reading, Surroundings } from './reading';
 import { cellReader, type RowCells } from './rowCells';
+import { settlementOf } from './settlementOf';
 import type { Table, TableRow } from './table';
 
 export interface DueRow {
@@ -19,8 +19,8 @@ export interface DueRow {
   amount: Minor;
   dueDate: Day;
   notes?: string;
-  /** Tells apart dues of the app's own file that are alike in every other way. */
-  sourceId?: string;
+  /** Tells rows apart that are alike in all else: the id in the app's own file, or for want of a label, every cell. */
+  identity: string;
   settlement: Settlement;
   moneyDay: Day;
   isMoneyDated: boolean;
@@ -32,7 +32,7 @@ export interface LeftOutRow {
 }
 
 const TOTALS =
-  /^(?:(?:grand |sub[- ]?)?totals?(?: (?:for|due|amount|outstanding|\d{4})\b.*)?|sum|summe|gesamt|.* total):?$/i;
+  /^(?:(?:grand |sub[- ]?)?totals?(?: \(.*| (?:for|due|amount|outstanding|invoiced|billed|paid|received|owed|\d{4})\b.*)?|sum|summe|gesamt|.* total):?$/i;
 
 export function readDueRows(
   table: Table,
@@ -42,50 +42,66 @@ export function readDueRows(
   const cellsOf = cellReader(table, reading, surroundings);
   const endOfLastMonth = plusDays(monthAround(surroundings.today).from, -1);
   const found = { rows: [] as DueRow[], leftOut: [] as LeftOutRow[], totalsLines: [] as number[] };
-  let sum = 0;
+  const sums = { all: 0, sinceSubtotal: 0 };
 
   for (const line of table.rows) {
     const { number } = line;
-    if (isTotalsOrHeadings(line, cellsOf(line), table, sum)) {
+    if (isNoDue(line, cellsOf(line), table, Object.values(sums))) {
+      sums.sinceSubtotal = 0;
       found.totalsLines.push(number);
       continue;
     }
-    const row = spillOf(line, table) ?? readDueRow(number, cellsOf(line), endOfLastMonth, surroundings);
+    const row =
+      spillOf(line, table, reading) ?? readDueRow(line, cellsOf(line), endOfLastMonth, surroundings);
     if (typeof row === 'string') found.leftOut.push({ number, cause: row });
     else found.rows.push(row);
-    sum += typeof row === 'string' ? 0 : row.amount;
+    const amount = typeof row === 'string' ? 0 : row.amount;
+    sums.all += amount;
+    sums.sinceSubtotal += amount;
   }
   return found;
 }
 
-function isTotalsOrHeadings(line: TableRow, cells: RowCells, { headings }: Table, sumSoFar: Minor): boolean {
-  if (cells.day('dueDate')) return false;
+/** A totals line, repeated headings, a title between the rows, or a row that a template left empty. */
+function isNoDue(line: TableRow, cells: RowCells, { headings }: Table, sumsSoFar: readonly Minor[]): boolean {
+  const names = [cells.raw('client'), cells.raw('project'), cells.raw('label')].filter(Boolean);
+  const amount = cells.amount('amount');
+  const isSum = amount !== undefined && sumsSoFar.includes(amount);
+  const saysTotal = (words: readonly string[]): boolean =>
+    words.some((word) => word.length <= LIMITS.line && TOTALS.test(word));
+  if (cells.day('dueDate')) return isSum && names.length === 1 && saysTotal(names);
+
   if (headings.every((heading, at) => heading === (line.cells[at] ?? ''))) return true;
-  const isUnnamed = (['client', 'project', 'label', 'dueDate'] as const).every((field) => !cells.raw(field));
-  const saysTotal =
-    !/\d/.test(cells.raw('dueDate')) &&
-    line.cells.some((cell) => cell.length <= LIMITS.line && TOTALS.test(cell));
-  return saysTotal || (isUnnamed && cells.amount('amount') === sumSoFar);
+  if (names.length === 0 && !line.cells.some((cell) => /[1-9]/.test(cell))) return true;
+  if (cells.raw('dueDate')) return saysTotal([cells.raw('dueDate')]);
+  // A row that was saved with another separator stands whole in one cell, and is no title.
+  if (names.length <= 1 && (amount === 0 || !cells.raw('amount')))
+    return !line.cells.some((cell) => /[,;\t].*[,;\t].*\d[-/.]\d/.test(cell.slice(0, LIMITS.line)));
+  return names.length === 0 ? isSum || saysTotal(line.cells) : saysTotal(names);
 }
 
 /** An unquoted "1,200.00" falls into two cells and shifts all that follow. */
-function spillOf({ cells }: TableRow, { headings }: Table): string | undefined {
-  if (cells.length <= headings.length) return undefined;
-  const hasSplitNumber = cells.some(
-    (cell, at) => /^\D{0,4}\d{1,3}$/.test(cell) && /^\d{2,3}(?:\.\d+)?$/.test(cells[at + 1] ?? ''),
+function spillOf({ cells }: TableRow, { headings }: Table, { columns }: Reading): string | undefined {
+  const isLong = cells.length > headings.length;
+  const isSplit = [columns.amount, columns.received, columns.balance].some(
+    (at) =>
+      at !== undefined &&
+      (isLong || at + 1 === columns.notes) &&
+      /^\D{0,4}\d{1,3}$/.test(cells[at] ?? '') &&
+      /^\d{2,3}(?:\.\d+)?$/.test(cells[at + 1] ?? ''),
   );
-  return hasSplitNumber || cells.slice(headings.length).some(Boolean)
-    ? 'It has more cells than there are headings. A text or amount that holds the separator needs quotation marks'
-    : undefined;
+  if (!isSplit && !cells.slice(headings.length).some(Boolean)) return undefined;
+  return 'It seems to have more cells than it should. A text or amount that holds the separator needs quotation marks';
 }
 
 function readDueRow(
-  number: number,
+  line: TableRow,
   cells: RowCells,
   endOfLastMonth: Day,
   { money, today }: Surroundings,
 ): DueRow | string {
-  if (cells.meaning() === 'leaveOut') return `You chose to leave out rows marked ${quote(cells.raw('paid'))}`;
+  const mark = cells.mark();
+  if (mark?.meaning === 'leaveOut') return `You chose to leave out rows marked ${quote(mark.word)}`;
   const currency = cells.raw('currency');
   if (currency && !isOwnCurrency(currency, money))
     return `It is in another currency: ${quote(currency)}, not ${money.currency}`;
@@ -109,49 +125,18 @@ function readDueRow(
   if (typeof settlement === 'string') return settlement;
 
   const moneyDay = paidOn ?? (dueDate < endOfLastMonth ? dueDate : endOfLastMonth);
-  const sourceId = cells.raw('sourceId') || undefined;
+  const identity = cells.raw('label') ? cells.raw('sourceId') : line.cells.join('\n');
   return {
-    number,
+    number: line.number,
     client: client && tidy(client),
     project: tidy(project),
     label: tidy(label),
     amount,
     dueDate,
     notes,
-    sourceId,
+    identity,
     settlement,
     moneyDay,
     isMoneyDated: paidOn !== undefined,
   };
-}
-
-/** What was paid can be an amount, a balance, a word or a date. Where a row gives several, they must agree. */
-function settlementOf(cells: RowCells, amount: Minor, hasPaidDay: boolean): Settlement | string {
-  const settlement = { received: 0 } as Settlement;
-  for (const field of NON_CASH_FIELDS) settlement[field] = cells.amount(field) ?? 0;
-  const [received, balance, meaning] = [cells.amount('received'), cells.amount('balance'), cells.meaning()];
-
-  const owed = netAfter(amount, settlement);
-  const isPaid = meaning === 'paid' || (hasPaidDay && !meaning);
-  settlement.received = received ?? (balance === undefined ? (isPaid ? owed : 0) : owed - balance);
-  if (meaning === 'writtenOff' || meaning === 'waived') {
-    settlement.received = received ?? 0;
-    settlement[meaning] += Math.max(netAfter(amount, settlement), 0);
-  }
-
-  const net = netAfter(amount, settlement);
-  const word = quote(cells.raw('paid'));
-  if (cells.has('balance') && !cells.has('received') && balance === undefined && !meaning && !hasPaidDay)
-    return 'Its balance is empty, so it is unclear what was paid';
-  if (settlement.received < 0) return 'Its balance or deductions are more than its amount';
-  if (balance !== undefined && Math.max(net, 0) !== balance)
-    return 'Its amount less what was paid is not its balance';
-  if (meaning === 'paid' && net > 0) return `It is marked ${word}, but part of it is still open`;
-  if (meaning === 'unpaid' && net <= 0) return `It is marked ${word}, but nothing of it is open`;
-  if (meaning === 'partial' && net === amount)
-    return `It is marked ${word}, but does not say how much was paid`;
-  if (hasPaidDay && settlement.received === 0) return 'It has a date of payment, but nothing paid';
-  if (settlement.refunded > settlement.received) return 'It has more refunded than received';
-  if (settlement.withheld + settlement.fees > amount) return 'Its tax and fees are more than its amount';
-  return settlement;
 }

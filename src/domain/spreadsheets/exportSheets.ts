@@ -34,9 +34,11 @@ interface Sheet {
   rowsOf(bundle: Bundle, scope: Scope): { day: Day; cells: string[] }[];
 }
 
+export const MONEY_HEADINGS = 'Date,Type,Amount,Currency,Client,Project,Due,Method,Reference';
+
 const SHEETS: Record<SheetKind, Sheet> = {
   money: {
-    headings: 'Date,Type,Amount,Currency,Client,Project,Due,Method,Reference',
+    headings: MONEY_HEADINGS,
     rowsOf(bundle, { period, figure, currency }) {
       const { project, receipts, deductions, refunds } = bundle;
       return [

@@ -1,7 +1,8 @@
+import { groupBy } from '../lists';
 import { isCurrencySign } from '../money/currencySigns';
 import { searchText } from '../text/searchText';
 
-/** The columns that the owner can match by hand. */
+/** The columns that the preview always offers. The others show once they are found. */
 export const MAIN_FIELDS = [
   'client',
   'project',
@@ -26,9 +27,9 @@ export const NON_CASH_FIELDS = [
 
 export type MainField = (typeof MAIN_FIELDS)[number];
 export type NonCashField = (typeof NON_CASH_FIELDS)[number];
-export type Field = MainField | NonCashField | 'currency' | 'notes' | 'sourceId';
+export type Field = MainField | NonCashField | 'status' | 'currency' | 'notes' | 'sourceId';
 
-export const FIELD_NAMES: Record<MainField, string> = {
+export const FIELD_NAMES: Record<Field, string> = {
   client: 'Client',
   project: 'Project',
   label: 'Label or invoice number',
@@ -38,6 +39,17 @@ export const FIELD_NAMES: Record<MainField, string> = {
   balance: 'Balance',
   receivedOn: 'Date paid',
   paid: 'Paid or unpaid',
+  status: 'Status',
+  withheld: 'Tax withheld',
+  fees: 'Fees deducted',
+  writtenOff: 'Written off',
+  waived: 'Waived',
+  refunded: 'Refunded',
+  movedIn: 'Credit moved in',
+  movedOut: 'Credit moved out',
+  currency: 'Currency',
+  notes: 'Notes',
+  sourceId: 'Paidmark ID',
 };
 
 // The likeliest heading first. One that stands under several fields is settled by what its column holds.
@@ -47,18 +59,20 @@ const USUAL: Record<Field, string> = {
   project:
     'project, project name, project title, job, job name, engagement, matter, projekt, projet, proyecto',
   label:
-    'label, invoice number, invoice no, invoice nr, invoice num, invoice, invoice id, inv no, inv, rechnungsnummer, rechnung, facture, factura, number, num, reference, ref, description, milestone, item, title, no',
+    'label, invoice number, invoice, invoice id, invoice ref, rechnungsnummer, rechnung, facture, factura, reference, ref, description, milestone, item, service, work, task, subject, details, title, number, id',
   dueDate:
-    'due date, date due, due on, due by, payment due date, payment due, pay by, due, deadline, fällig am, fällig, fälligkeit, fälligkeitsdatum, échéance, date d’échéance, vencimiento, date, datum, fecha',
+    'due date, date due, due on, due by, payment due date, payment due by, payment due, pay by, due, deadline, zahlungsziel, fällig am, fällig, fälligkeit, fälligkeitsdatum, échéance, date d’échéance, vencimiento, date, datum, fecha',
   amount:
-    'invoice total, total amount, grand total, total, gross amount, gross, invoice amount, amount, amount invoiced, invoiced, billed, betrag, montant, importe, value, price, fee, sum, amount due, total due, payment due, due',
+    'total incl vat, total incl tax, amount incl vat, amount incl tax, invoice total, total amount, grand total, total, gross amount, gross, invoice amount, amount, amount invoiced, invoiced, billed, betrag, montant, importe, value, price, fee, sum, amount due, total due, payment due, due',
   receivedOn:
-    'last received on, received on, date received, received date, paid on, date paid, paid date, payment date, date of payment, settled date, settled on, date settled, bezahlt am, payé le, paid, received, settled, payment, bezahlt, payé, pagado',
+    'last received on, received on, date received, received date, paid on, paid at, last payment date, date paid, paid date, payment date, date of payment, settled date, settled on, date settled, bezahlt am, payé le, paid, received, settled, payment, bezahlt, payé, pagado',
   received:
-    'amount paid, paid amount, amount received, received amount, total paid, paid to date, paid so far, payment received, payments, received, paid, settled, payment, bezahlt, payé, pagado',
+    'amount paid, invoice amount paid, paid amount, amount received, received amount, total paid, paid to date, paid so far, payment received, payments, received, paid, settled, payment, bezahlt, payé, pagado',
   balance:
-    'balance, balance due, open balance, outstanding balance, outstanding, amount outstanding, outstanding amount, remaining, owed, owing, unpaid, offen, solde, saldo, amount due, due amount, total due, due',
-  paid: 'payment status, paid status, paid unpaid, is paid, paid, received, payment received, settled, payment, bezahlt, payé, pagado, invoice status, status, state, statut, estado',
+    'balance, balance due, open balance, outstanding balance, outstanding, amount outstanding, outstanding amount, remaining, owed, owing, unpaid, offen, solde, saldo, invoice amount due, amount due, due amount, total due, due',
+  paid: 'payment status, paid status, paid unpaid, is paid, paid, received, payment received, settled, bezahlt, payé, pagado, invoice status, status, statut, estado',
+  // Beside a column of yes and no, a status can still say that a row is void or written off.
+  status: 'invoice status, status',
   withheld: 'tax withheld, withheld tax, withholding tax, tds',
   fees: 'fees deducted',
   writtenOff: 'written off',
@@ -71,17 +85,51 @@ const USUAL: Record<Field, string> = {
   sourceId: 'paidmark id',
 };
 
-/** The currency that a heading names, as in "Amount (EUR)" or "Total €". */
-export function signInHeading(heading: string): string | undefined {
-  const last = /[\s([_]([^\s()[\]_]+)[)\]]?$/.exec(heading)?.[1];
-  return last && isCurrencySign(last) ? last : undefined;
+const SHORT_FORMS: ReadonlyMap<string, string> = new Map(
+  Object.entries({
+    '#': 'no',
+    nr: 'no',
+    num: 'no',
+    number: 'no',
+    '%': 'percent',
+    amt: 'amount',
+    inv: 'invoice',
+    curr: 'currency',
+    rcvd: 'received',
+    inc: 'incl',
+    in: '',
+    utc: '',
+  }),
+);
+/** Says how a column is written, not what it holds. */
+const FORMAT_NOTE = /\b(y\/n|yes\/no|[dmy]+[-/.][dmy]+[-/.][dmy]+)\b/gi;
+
+function wordsOf(heading: string): string[] {
+  return heading.replace(FORMAT_NOTE, '').match(/[A-Z]{0,2}[$€£¥₹]|[#%]|[^\s()[\]_,.:/?*$€£¥₹#%-]+/g) ?? [];
 }
 
+// "All" and "Top" are currency codes too.
+const isSign = (word: string): boolean => isCurrencySign(word) && !/^(all|top|try|r)$/i.test(word);
+
+/** The currency that a heading names, as in "Amount (EUR)" or "€ Total". */
+export function signInHeading(heading: string): string | undefined {
+  return wordsOf(heading).find(
+    (word) => isSign(word) || (isCurrencySign(word) && heading.includes(`(${word})`)),
+  );
+}
+
+/** Every word that changes a heading's meaning stays, so "Due (days)" and "% paid" are never taken for money. */
 export function headingKey(heading: string): string {
   if (heading.length > 80) return '';
   const sign = signInHeading(heading);
-  const bare = sign ? heading.slice(0, heading.lastIndexOf(sign)).replace(/ in $/i, '') : heading;
-  return searchText(bare.replace(/[([].*$/, '')).replace(/[^a-z]/g, '');
+  const words = wordsOf(heading)
+    .filter((word) => word !== sign)
+    .map(searchText);
+  return words
+    .map((word) => SHORT_FORMS.get(word) ?? word)
+    .join('')
+    .replace(/number$/, 'no')
+    .replace(/[^a-z\d]/g, '');
 }
 
 export const USUAL_HEADINGS = Object.entries(USUAL).map(([field, headings]) => ({
@@ -89,8 +137,18 @@ export const USUAL_HEADINGS = Object.entries(USUAL).map(([field, headings]) => (
   keys: headings.split(', ').map(headingKey),
 }));
 
-const KNOWN_KEYS = new Set(USUAL_HEADINGS.flatMap(({ keys }) => keys));
+const FIELDS_BY_KEY = groupBy(
+  USUAL_HEADINGS.flatMap(({ field, keys }) => keys.map((key) => ({ field, key }))),
+  ({ key }) => key,
+);
 
-export function countKnownHeadings(cells: readonly string[]): number {
-  return new Set(cells.map((cell) => headingKey(cell.trim())).filter((key) => KNOWN_KEYS.has(key))).size;
+/** How much a line looks like the header. One that names who owes and when outweighs a summary of sums. */
+export function headerScore(cells: readonly string[]): number {
+  const known = [...new Set(cells.map((cell) => headingKey(cell.trim())))].flatMap(
+    (key) => FIELDS_BY_KEY.get(key)?.[0]?.field ?? [],
+  );
+  return known.length < 2
+    ? 0
+    : known.length +
+        5 * new Set(known.filter((field) => ['client', 'project', 'dueDate'].includes(field))).size;
 }

@@ -47,7 +47,7 @@ export function planImport(
   const known: number[] = [];
 
   const withoutTwins = (rows: readonly DueRow[]): DueRow[] =>
-    [...groupBy(rows, (row) => `${dueKey(row)} ${row.sourceId}`).values()].map(([first, ...twins]) => {
+    [...groupBy(rows, (row) => `${dueKey(row)} ${row.identity}`).values()].map(([first, ...twins]) => {
       for (const { number, settlement } of twins) {
         if (JSON.stringify(settlement) === JSON.stringify(first?.settlement)) merged.push(number);
         else

@@ -1,6 +1,6 @@
 import { searchText } from '../text/searchText';
 
-export type PaidMeaning = 'paid' | 'unpaid' | 'partial' | 'writtenOff' | 'waived' | 'leaveOut';
+export type PaidMeaning = 'paid' | 'unpaid' | 'partial' | 'writtenOff' | 'waived' | 'leaveOut' | 'nothing';
 
 const WORDS: Partial<Record<PaidMeaning, string>> = {
   paid: 'paid, paid in full, fully paid, paid late, yes, y, true, 1, x, ✓, ✔, ✅, settled, received, cleared, ja, bezahlt, oui, payé, payée, sí, pagado, pagada',
@@ -9,6 +9,7 @@ const WORDS: Partial<Record<PaidMeaning, string>> = {
   partial: 'partial, partly paid, part paid, partially paid, partial payment',
   writtenOff: 'written off, write off, bad debt',
   waived: 'waived',
+  nothing: 'in progress, active, ongoing, on hold, awarded, in pipeline',
 };
 
 export function wordKey(cell: string): string {

@@ -4,8 +4,8 @@ import type { DecimalMark } from '../money/parseAmount';
 import { quote } from '../text/phrases';
 import { decimalMarksOf } from './amountCells';
 import { dayOrdersOf, type DayOrder } from './dayCells';
-import { FIELD_NAMES, NON_CASH_FIELDS, type Field, type MainField } from './headings';
-import { matchColumns, type ColumnChoices, type Columns } from './matchColumns';
+import { FIELD_NAMES, NON_CASH_FIELDS, type Field } from './headings';
+import { matchColumns, type ColumnChoices, type Columns, type OpenField } from './matchColumns';
 import { knownMeaning, wordKey, type PaidMeaning } from './paidWords';
 import { columnOf, isBlank, type Table } from './table';
 
@@ -27,7 +27,7 @@ export const NO_ANSWERS: Answers = { columns: {}, orders: {}, marks: {}, words: 
 
 /** Something that the file itself does not settle. */
 export type Doubt = { isAnswered: boolean } & (
-  | { kind: 'column'; field: MainField }
+  | ({ kind: 'column' } & OpenField)
   | { kind: 'order'; column: number; example: string; orders: DayOrder[] }
   | { kind: 'mark'; column: number; example: string }
   | { kind: 'word'; column: number; word: string }
@@ -42,12 +42,17 @@ export interface Reading extends Omit<Answers, 'columns'> {
 const MOST_WORDS_ASKED = 12;
 
 export function decideReading(table: Table, answers: Answers, { locale, money }: Surroundings): Reading {
-  const columns = matchColumns(table, answers.columns, locale);
+  const { columns, open } = matchColumns(table, answers.columns, locale);
   const present = (fields: readonly Field[]): number[] => fields.flatMap((field) => columns[field] ?? []);
-  const needed: MainField[] = [columns.project === undefined ? 'client' : 'project', 'amount', 'dueDate'];
-  const doubts: Doubt[] = needed
-    .filter((field) => columns[field] === undefined)
-    .map((field) => ({ kind: 'column', field, isAnswered: false }));
+  const needed: Field[] = [columns.project === undefined ? 'client' : 'project', 'amount', 'dueDate'];
+  const missing = needed.filter(
+    (field) => columns[field] === undefined && !open.some((other) => other.field === field),
+  );
+  const doubts = [...open, ...missing.map((field) => ({ field, candidates: [] }))].map((question): Doubt => ({
+    kind: 'column',
+    ...question,
+    isAnswered: false,
+  }));
 
   const orders = decideOrders(table, present(['dueDate', 'receivedOn']), answers, locale, doubts);
   const marks = decideMarks(
@@ -62,7 +67,10 @@ export function decideReading(table: Table, answers: Answers, { locale, money }:
     orders,
     marks,
     words: answers.words,
-    doubts: [...doubts, ...wordDoubts(table, columns, answers)],
+    doubts: [
+      ...doubts,
+      ...present(['paid', 'status']).flatMap((column) => wordDoubts(table, column, columns, answers)),
+    ],
   };
 }
 
@@ -118,24 +126,26 @@ function decideMarks(
   return decided;
 }
 
-function wordDoubts(table: Table, { paid: column, dueDate }: Columns, answers: Answers): Doubt[] {
-  if (column === undefined || dueDate === undefined) return [];
+function wordDoubts(table: Table, column: number, { dueDate }: Columns, answers: Answers): Doubt[] {
+  if (dueDate === undefined) return [];
   // Totals lines and repeated headings have no say.
   const rows = table.rows.filter(
     ({ cells }) => !isBlank(cells[dueDate] ?? '') && cells[dueDate] !== table.headings[dueDate],
   );
-  const unknown = new Map(
-    columnOf({ ...table, rows }, column)
-      .filter((cell) => !knownMeaning(cell))
-      .map((cell) => [wordKey(cell), cell]),
-  );
-  return [...unknown]
+  const words = [...new Map(columnOf({ ...table, rows }, column).map((cell) => [wordKey(cell), cell]))];
+  // An x is a tick where it stands alone, and may be a cross beside one.
+  const hasOtherTick = words.some(([key]) => key !== 'x' && knownMeaning(key) === 'paid');
+  return words
+    .filter(([key]) => !knownMeaning(key) || (key === 'x' && hasOtherTick))
     .slice(0, answers.words.size + MOST_WORDS_ASKED)
     .map(([key, word]) => ({ kind: 'word', column, word, isAnswered: answers.words.has(key) }));
 }
 
 export function describeDoubt(doubt: Doubt, { headings }: Table): string {
-  if (doubt.kind === 'column') return `Which column holds the ${FIELD_NAMES[doubt.field].toLowerCase()}?`;
+  if (doubt.kind === 'column') {
+    const candidates = doubt.candidates.map((column) => quote(headings[column] ?? '')).join(' or ');
+    return `Which column holds the ${FIELD_NAMES[doubt.field].toLowerCase()}?${candidates && ` It could be ${candidates}.`}`;
+  }
   const under = `under ${quote(headings[doubt.column] ?? '')}`;
   if (doubt.kind === 'word') return `What does ${quote(doubt.word)} ${under} mean?`;
   return doubt.kind === 'order'

@@ -19,9 +19,11 @@ export interface RowCells {
   text(field: Field, most: number): string | undefined;
   amount(field: Field): Minor | undefined;
   day(field: Field): Day | undefined;
-  meaning(): PaidMeaning | undefined;
+  /** The word that says the most about payment. */
+  mark(): { word: string; meaning: PaidMeaning } | undefined;
 }
 
+const WEIGHTS: PaidMeaning[] = ['leaveOut', 'writtenOff', 'waived', 'partial', 'paid', 'unpaid'];
 const CONTROL_CHARACTERS = /[^\t\n\x20-\uffff]/g;
 
 export function cellReader(
@@ -31,6 +33,9 @@ export function cellReader(
 ): (row: TableRow) => RowCells {
   const dayIn = memoiseByKey(
     (column: number, cell: string) => readDay(cell, reading.orders[column] ?? 'dayFirst', locale) ?? '',
+  );
+  const meaningOf = memoiseByKey(
+    (word: string) => reading.words.get(wordKey(word)) ?? knownMeaning(word) ?? 'nothing',
   );
   const amountIn = memoiseByKey((column: number, cell: string) => {
     const sign = signInHeading(headings[column] ?? '');
@@ -63,13 +68,25 @@ export function cellReader(
       amount(field) {
         // A dash is an accountant's 0.
         if (!raw(field)) return cells[columnOf(field)] ? 0 : undefined;
-        const amount = amountIn(columnOf(field), raw(field));
-        return typeof amount === 'string' ? fault(field, amount) : amount;
+        const overpaid = field === 'balance' ? /^[-−](.+)$|^\((.+)\)$/.exec(raw(field)) : null;
+        const amount = amountIn(columnOf(field), overpaid?.[1] ?? overpaid?.[2] ?? raw(field));
+        return typeof amount === 'string' ? fault(field, amount) : overpaid ? -amount : amount;
       },
-      day: (field) =>
-        raw(field) ? dayIn(columnOf(field), raw(field)) || fault(field, 'is not a real date') : undefined,
-      meaning: () =>
-        raw('paid') ? (knownMeaning(raw('paid')) ?? reading.words.get(wordKey(raw('paid')))) : undefined,
+      day(field) {
+        const saysNone =
+          field === 'receivedOn' && (/^n\/?a$/i.test(raw(field)) || meaningOf(raw(field)) === 'unpaid');
+        return raw(field) && !saysNone
+          ? dayIn(columnOf(field), raw(field)) || fault(field, 'is not a real date')
+          : undefined;
+      },
+      mark() {
+        const marks = [raw('paid'), raw('status')]
+          .filter(Boolean)
+          .map((word) => ({ word, meaning: meaningOf(word) }));
+        return marks
+          .filter(({ meaning }) => meaning !== 'nothing')
+          .sort((a, b) => WEIGHTS.indexOf(a.meaning) - WEIGHTS.indexOf(b.meaning))[0];
+      },
     };
   };
 }

@@ -1,5 +1,8 @@
-// A spreadsheet runs the first of these as a formula, and turns the others into a number or a date.
-const WOULD_NOT_STAY_TEXT = /^'*(?:[=+\-@\t\r＝＋－＠]|(?:0\d+|\d{12,}|\d+e[+-]?\d+|\d+(?:[-/.,:]\d+)+)$)/i;
+const FORMULA = '[=+\\-@\\t\\r＝＋－＠]';
+const NUMBER = '0\\d+|\\d{12,}|\\d+e[+-]?\\d+|[\\d.,]+%|\\(\\d+\\)|true|false';
+const DATE =
+  '\\d+(?:[-/.,:]\\d+)+|(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)(?:uary|ruary|ch|il|e|y|ust|tember|ober|ember)?[- ]\\d+';
+const WOULD_NOT_STAY_TEXT = new RegExp(`^'*(?:${FORMULA}|(?:${NUMBER}|${DATE})$)`, 'i');
 
 export function guardText(text = ''): string {
   return WOULD_NOT_STAY_TEXT.test(text) ? `'${text}` : text;

@@ -3,7 +3,7 @@ import { choose } from '@/components/sheets/choose';
 import { Group } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
-import { FIELD_NAMES, MAIN_FIELDS, type MainField } from '@/domain/spreadsheets/headings';
+import { FIELD_NAMES, MAIN_FIELDS, type Field } from '@/domain/spreadsheets/headings';
 import type { Columns } from '@/domain/spreadsheets/matchColumns';
 import type { Answers } from '@/domain/spreadsheets/reading';
 import type { Table } from '@/domain/spreadsheets/table';
@@ -20,7 +20,7 @@ export function headingOf({ headings }: Table, column: number): string {
 }
 
 export async function chooseColumn(
-  field: MainField,
+  field: Field,
   current: number | null,
   { table, answers, onChange }: AnsweringProps,
 ): Promise<void> {
@@ -44,7 +44,12 @@ export function ColumnMatches({ columns, ...answering }: AnsweringProps & { colu
   return (
     <Section title="Columns">
       <Group>
-        {MAIN_FIELDS.map((field) => {
+        {[
+          ...new Set([
+            ...MAIN_FIELDS,
+            ...(Object.keys({ ...columns, ...answering.answers.columns }) as Field[]),
+          ]),
+        ].map((field) => {
           const column = columns[field] ?? null;
           return (
             <Row

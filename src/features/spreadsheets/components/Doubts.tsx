@@ -15,6 +15,7 @@ import { chooseColumn, type AnsweringProps } from './ColumnMatches';
 const MEANINGS: Choice<PaidMeaning>[] = [
   { value: 'paid', label: 'Paid' },
   { value: 'unpaid', label: 'Not paid' },
+  { value: 'nothing', label: 'Not about payment' },
   { value: 'leaveOut', label: 'Leave these rows out' },
 ];
 

@@ -1,6 +1,6 @@
 import type { AsyncStorageStatic } from '@react-native-async-storage/async-storage';
 import { checkLedger } from '@/domain/ledger/checkLedger';
-import { NEW_DEVICE, type StoredDocument } from '@/domain/ledger/document';
+import { NEW_DEVICE, type DeviceState, type StoredDocument } from '@/domain/ledger/document';
 import type { Bundle } from '@/domain/ledger/types';
 import { ChangedElsewhere, type Loaded, type Repo } from '../../Repo';
 import { readHead, writeHead } from './head';
@@ -26,6 +26,7 @@ export function createPagedRepo(storage: KeyValueStore, space: string, newId: ()
   let mayHaveStrays = false;
   let shelves: readonly Shelf[] = [];
   let kept: string[] = [];
+  let lastDevice: DeviceState | undefined;
   /** The head in storage, then any whose write failed: iOS still reads those back from its cache. */
   let ownHeads: (string | null)[] = [null];
 
@@ -40,6 +41,7 @@ export function createPagedRepo(storage: KeyValueStore, space: string, newId: ()
 
     const head = readHead(text);
     if (head === 'newer') return { kind: 'newer' };
+    lastDevice = head.device;
     const keys = head.shelves.flat().map(pageKey);
     const texts = new Map(keys.length > 0 ? await storage.multiGet(keys) : []);
     const found = head.shelves.map((names) => {
@@ -122,7 +124,7 @@ export function createPagedRepo(storage: KeyValueStore, space: string, newId: ()
 
   return {
     async load() {
-      const loaded = await read().catch((): Loaded => ({ kind: 'unreadable' }));
+      const loaded = await read().catch((): Loaded => ({ kind: 'unreadable', device: lastDevice }));
       isWritable = loaded.kind === 'found' || loaded.kind === 'empty';
       hasFailedToLoad = loaded.kind === 'unreadable';
       if (loaded.kind === 'found') await sweep();
@@ -130,7 +132,7 @@ export function createPagedRepo(storage: KeyValueStore, space: string, newId: ()
     },
     save: (document) => save(document, kept),
     async recover(document) {
-      const unread = await storage.getItem(headKey).catch(() => null);
+      const unread = await storage.getItem(headKey);
       if (unread) await storage.setItem(pageKey(`head-${newId()}`), unread);
       [shelves, ownHeads] = [[], [unread]];
       await write(document, await storedPageKeys());
