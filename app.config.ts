@@ -8,7 +8,7 @@ const FONTS = './node_modules/@expo-google-fonts';
 const androidWidget = {
   minHeight: '110dp',
   targetCellHeight: 2,
-  resizeMode: 'none',
+  resizeMode: 'horizontal|vertical',
   updatePeriodMillis: 30 * 60 * 1000,
 };
 
@@ -116,6 +116,7 @@ const config: ExpoConfig = {
           {
             ...androidWidget,
             name: 'PaidmarkSmall',
+            previewImage: './assets/widget-small.png',
             label: 'Paidmark small',
             description: 'Total due and the next two deadlines',
             minWidth: '110dp',
@@ -124,6 +125,7 @@ const config: ExpoConfig = {
           {
             ...androidWidget,
             name: 'PaidmarkMedium',
+            previewImage: './assets/widget-medium.png',
             label: 'Paidmark medium',
             description: 'Total due and the next four deadlines, with Pro',
             minWidth: '250dp',

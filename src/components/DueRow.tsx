@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { MoneyFormat } from '@/domain/money/moneyFormat';
 import { standingOf, type Account } from '@/domain/payments/account';
 import { facts } from '@/domain/text/phrases';
 import { usePalette } from '@/theme/usePalette';
@@ -37,6 +38,14 @@ export function cancelledMark({ project }: Account): string | false {
   return project.status === 'cancelled' && 'project cancelled';
 }
 
+export function whatArrived({ received, refunded, movedIn }: Account, money: MoneyFormat): string {
+  return facts(
+    received > 0 && `${money.format(received)} received`,
+    refunded > 0 && `${money.format(refunded)} refunded`,
+    movedIn > 0 && `${money.format(movedIn)} from credit`,
+  );
+}
+
 export function RecordButton({
   account: { due },
   onRecord,
@@ -56,12 +65,12 @@ export function DueRow({ account, isInProject, onOpen, onRecord }: DueRowProps):
   const palette = usePalette();
   const { isCramped, isNarrow, textScale } = useRoom();
   const { money, days, today } = useFormats();
-  const { due, project, balance, received } = account;
+  const { due, project, balance } = account;
   const standing = standingOf(account, today);
-  const arrived = received > 0 && `${money.format(received)} received`;
   const isPartSettled = balance > 0 && balance < due.amount;
   const progress =
-    arrived || (isPartSettled ? `${money.format(due.amount - balance)} settled` : 'Nothing received');
+    whatArrived(account, money) ||
+    (isPartSettled ? `${money.format(due.amount - balance)} settled` : 'Nothing received');
   const partPaid = !isInProject && isPartSettled && progress;
 
   return (
@@ -96,6 +105,7 @@ export function DueRow({ account, isInProject, onOpen, onRecord }: DueRowProps):
               days.short(due.dueDate),
               standing === 'overdue' && days.countdown(due.dueDate),
               !isNarrow && partPaid,
+              balance === 0 && account.movedIn > 0 && `${money.format(account.movedIn)} from credit`,
               cancelledMark(account),
             )}
           </Caption>

@@ -6,7 +6,7 @@ import { Icon } from './ui/Icon';
 export function KeyStar(): ReactNode {
   const palette = usePalette();
   return (
-    <View role="img" aria-label="Key project">
+    <View accessible role="img" aria-label="Key project">
       <Icon name="star" size={15} color={palette.star} isFilled />
     </View>
   );

@@ -78,8 +78,8 @@ function Deadline({ project }: { project: Project }): ReactNode {
   const { deadline } = project;
   if (!deadline) return <Caption>No deadline</Caption>;
 
-  const pace = paceOf(project, today);
-  if (pace === 'late' || pace === 'behind')
+  const pace = paceOf(project, today) ?? (isOpen(project.status) && deadline < today && 'missed');
+  if (pace && pace !== 'on_track')
     return (
       <Caption>
         {days.short(deadline)} · <Caption tone="red">{pace}</Caption>

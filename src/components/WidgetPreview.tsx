@@ -27,6 +27,7 @@ export function WidgetPreview({ view, size }: { view: WidgetView; size: WidgetSi
 
   return (
     <View
+      accessible
       role="img"
       aria-label={`${isSmall ? 'Small' : 'Medium'} widget: ${describeView(view)}`}
       style={[

@@ -21,7 +21,7 @@ function PaymentRequestSheet({ open, close }: { open: readonly Account[]; close(
   async function share(): Promise<void> {
     const outcome = await files.shareText(getValues('message')).catch(() => undefined);
     if (!outcome) return showFailure('Couldn’t open the share sheet. Copy the message instead.');
-    close();
+    if (outcome !== 'cancelled') close();
     if (outcome === 'copied') showToast({ text: 'Message copied' });
   }
 

@@ -1,15 +1,20 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { confirm } from '@/components/sheets/confirm';
+import { hideToast } from '@/components/ui/toasts';
 import { useSaver, type Saver } from './useRun';
 
 /** An editor's Save. Leaving any other way asks first if there are changes. */
 export function useEditor(hasChanges: boolean): Saver['save'] {
   const navigation = useNavigation();
-  const { save, isTaken } = useSaver();
+  const { save, isSaved } = useSaver();
+
+  // An Undo from before would change the ledger under the form.
+  useEffect(hideToast, []);
 
   usePreventRemove(hasChanges, async ({ data }) => {
     const mayLeave =
-      isTaken() ||
+      isSaved() ||
       (await confirm({
         title: 'Discard your changes?',
         detail: 'What you entered here has not been saved.',

@@ -11,20 +11,20 @@ export function useRun(): (command: Command, done: Done) => Promise<boolean> {
 export interface Saver {
   /** Runs the command and then `leave`. However often Save is tapped, it succeeds once. */
   save(command: Command, done: Done, leave: () => void): Promise<void>;
-  isTaken(): boolean;
+  isSaved(): boolean;
 }
 
 export function useSaver(): Saver {
   const store = useStore();
   const [saver] = useState((): Saver => {
-    let isTaken = false;
+    let stage: 'idle' | 'saving' | 'saved' = 'idle';
     return {
-      isTaken: () => isTaken,
+      isSaved: () => stage === 'saved',
       async save(command, done, leave) {
-        if (isTaken) return;
-        isTaken = true;
-        if (await runCommand(store, command, done)) leave();
-        else isTaken = false;
+        if (stage !== 'idle') return;
+        stage = 'saving';
+        stage = (await runCommand(store, command, done)) ? 'saved' : 'idle';
+        if (stage === 'saved') leave();
       },
     };
   });

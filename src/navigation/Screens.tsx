@@ -1,6 +1,6 @@
 import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useEffect, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { ClientDetailScreen } from '@/features/clients/screens/ClientDetailScreen';
 import { ClientsScreen } from '@/features/clients/screens/ClientsScreen';
@@ -16,14 +16,13 @@ import { AboutScreen } from '@/features/settings/screens/AboutScreen';
 import { ProScreen } from '@/features/settings/screens/ProScreen';
 import { WidgetSettingsScreen } from '@/features/settings/screens/WidgetSettingsScreen';
 import { SpreadsheetsScreen } from '@/features/spreadsheets/screens/SpreadsheetsScreen';
-import { useStore } from '@/store/hooks';
 import { navigationTheme } from '@/theme/libraryThemes';
 import { usePalette } from '@/theme/usePalette';
 import { linking } from './linking';
-import { openNotification } from './openNotification';
 import type { StackRoutes } from './routes';
 import { screenLayout } from './screenLayout';
 import { Tabs } from './Tabs';
+import { useNavigationEffects } from './useNavigationEffects';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 
@@ -33,14 +32,8 @@ const PRESENTATION = Platform.OS === 'web' ? 'transparentModal' : 'card';
 /** `startsAtHome` ignores the link that opened the app, which after a crash may be what caused it. */
 export function Screens({ startsAtHome }: { startsAtHome: boolean }): ReactNode {
   const palette = usePalette();
-  const { services, state } = useStore();
   const navigation = useNavigationContainerRef<StackRoutes>();
-  const [isReady, setReady] = useState(false);
-
-  useEffect(() => {
-    if (isReady)
-      return services.notifier.onTap((id) => openNotification(id, state.getState().ledger, navigation));
-  }, [isReady, navigation, services, state]);
+  const effects = useNavigationEffects(navigation);
 
   return (
     <NavigationContainer
@@ -49,7 +42,7 @@ export function Screens({ startsAtHome }: { startsAtHome: boolean }): ReactNode 
       linking={linking}
       initialState={startsAtHome ? { routes: [{ name: 'Tabs' }] } : undefined}
       documentTitle={{ enabled: false }}
-      onReady={() => setReady(true)}
+      {...effects}
     >
       <Stack.Navigator
         screenOptions={{ headerShown: false, presentation: PRESENTATION }}
@@ -57,23 +50,11 @@ export function Screens({ startsAtHome }: { startsAtHome: boolean }): ReactNode 
       >
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="ProjectDetail" component={ProjectDetailScreen} />
-        <Stack.Screen
-          name="ProjectEditor"
-          component={ProjectEditorScreen}
-          getId={({ params }) => params?.projectId}
-        />
+        <Stack.Screen name="ProjectEditor" component={ProjectEditorScreen} />
         <Stack.Screen name="ProjectHistory" component={ProjectHistoryScreen} />
-        <Stack.Screen name="DueEditor" component={DueEditorScreen} getId={({ params }) => params?.dueId} />
-        <Stack.Screen
-          name="PlanEditor"
-          component={PlanEditorScreen}
-          getId={({ params }) => params.projectId}
-        />
-        <Stack.Screen
-          name="ReceiptEditor"
-          component={ReceiptEditorScreen}
-          getId={({ params }) => params?.receiptId ?? params?.dueId}
-        />
+        <Stack.Screen name="DueEditor" component={DueEditorScreen} />
+        <Stack.Screen name="PlanEditor" component={PlanEditorScreen} />
+        <Stack.Screen name="ReceiptEditor" component={ReceiptEditorScreen} />
         <Stack.Screen name="PaymentList" component={PaymentsScreen} />
         <Stack.Screen name="CashFlow" component={CashFlowScreen} />
         <Stack.Screen name="Clients" component={ClientsScreen} />

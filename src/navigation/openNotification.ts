@@ -1,4 +1,4 @@
-import type { NavigationContainerRef } from '@react-navigation/native';
+import { StackActions, type NavigationContainerRef } from '@react-navigation/native';
 import { dismissSheets } from '@/components/sheets/sheetStack';
 import { showToast } from '@/components/ui/toasts';
 import { findBundle } from '@/domain/ledger/bundles';
@@ -19,6 +19,6 @@ export function openNotification(
   if (subject === 'project' && findBundle(ledger, recordId))
     navigation.navigate('ProjectDetail', { projectId: recordId });
   else if (subject === 'due' && findAccount(ledger, recordId))
-    navigation.navigate('DueEditor', { dueId: recordId });
+    navigation.dispatch(StackActions.push('DueEditor', { dueId: recordId }));
   else showToast({ text: `That ${subject} has been deleted` });
 }

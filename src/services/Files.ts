@@ -30,5 +30,5 @@ export interface Files {
   /** Shrunk, and without its location data. */
   takePhoto(source: PhotoSource): Promise<TakenPhoto>;
   /** Where there is no share sheet, the text is copied instead. */
-  shareText(text: string): Promise<'shared' | 'copied'>;
+  shareText(text: string): Promise<'shared' | 'copied' | 'cancelled'>;
 }

@@ -21,6 +21,8 @@ export interface Services {
   locale(): DeviceLocale;
   /** The one clock. */
   now(): Date;
+  /** May restart the app, so it is called only when nothing is being edited. */
+  followZone(): void;
   newId(): string;
   haptic(kind: Haptic): void;
 }

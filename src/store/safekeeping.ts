@@ -7,10 +7,11 @@ import type { SafetyCopy } from './safetyCopy';
 
 /** Long enough to stay off the save path, and to serve a burst of changes with one copy. */
 const REFRESH_AFTER_MS = 2000;
+const PAUSE_MS = 16;
 
 export interface Safekeeping {
   refreshSoon(): void;
-  /** Renews the safety copy and sweeps unused photos. It never rejects. */
+  /** Renews the copy and sweeps photos with no pause, since Android stops timers in the background. Never rejects. */
   refresh(): Promise<void>;
   /** Rejects if files were left behind. */
   deleteEverything(): Promise<Saved | Failed>;
@@ -31,7 +32,15 @@ export function createSafekeeping(
   let timer: ReturnType<typeof setTimeout> | undefined;
   let copied: Ledger | undefined;
 
-  const refresh = (): Promise<void> => {
+  let isUrgent = false;
+  let endPause: (() => void) | undefined;
+
+  const pause = async (): Promise<void> => {
+    if (!isUrgent) await new Promise<void>((resolve) => setTimeout((endPause = resolve), PAUSE_MS));
+  };
+  const refresh = (urgent: boolean): Promise<void> => {
+    isUrgent = urgent;
+    endPause?.();
     clearTimeout(timer);
     timer = undefined;
     return fileQueue(async () => {
@@ -39,7 +48,7 @@ export function createSafekeeping(
       if (phase !== 'ready' || ledger === copied) return;
       const isWorthCopying = ledger.bundles.length > 0 || (await safetyCopy.exists());
       await photos.sweep(
-        isWorthCopying ? await safetyCopy.write(ledger, services.now().toISOString()) : new Set(),
+        isWorthCopying ? await safetyCopy.write(ledger, services.now().toISOString(), pause) : new Set(),
       );
       // This finishes a wipe that was cut off.
       if (!isWorthCopying) await services.files.clearCache();
@@ -47,11 +56,11 @@ export function createSafekeeping(
     }).catch(() => undefined);
   };
   const refreshSoon = (): void => {
-    timer ??= setTimeout(refresh, REFRESH_AFTER_MS);
+    timer ??= setTimeout(() => refresh(false), REFRESH_AFTER_MS);
   };
 
   return {
-    refresh,
+    refresh: () => refresh(true),
     refreshSoon,
     // In the file queue, so that no write under way can come after it.
     deleteEverything: () =>

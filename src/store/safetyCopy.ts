@@ -10,25 +10,14 @@ export interface SafetyCopy {
   exists(): Promise<boolean>;
   /** The newest that can be read. */
   read(): Promise<Backup | undefined>;
-  /** Returns the photos that the remaining copies need. */
-  write(ledger: Ledger, at: Instant): Promise<Set<string>>;
+  /** Pauses between parts, so as never to hold up a tap. Returns the photos that the remaining copies need. */
+  write(ledger: Ledger, at: Instant, pause: () => Promise<void>): Promise<Set<string>>;
   remove(): Promise<void>;
 }
 
 const fileName = (number: number): string => `safety-${number}.json`;
 
 const LONG_PART = 50_000;
-const PAUSE_MS = 16;
-
-/** The copy is made while the owner works, so it pauses often enough never to hold up a tap. */
-async function textAtLeisure(ledger: Ledger, at: Instant): Promise<string> {
-  const parts: string[] = [];
-  for (const part of backupParts(ledger, at)) {
-    parts.push(part);
-    if (part.length > LONG_PART) await new Promise((resolve) => setTimeout(resolve, PAUSE_MS));
-  }
-  return parts.join('');
-}
 
 export function createSafetyCopy(vault: Vault): SafetyCopy {
   let latest: { number: number; photos: Set<string> } | undefined;
@@ -50,7 +39,13 @@ export function createSafetyCopy(vault: Vault): SafetyCopy {
   return {
     exists: async () => (await numbers()).length > 0,
     read: async () => (await newestValid())?.backup,
-    async write(ledger, at) {
+    async write(ledger, at, pause) {
+      const parts: string[] = [];
+      for (const part of backupParts(ledger, at)) {
+        parts.push(part);
+        if (part.length > LONG_PART) await pause();
+      }
+
       const earlier = await numbers();
       const previous =
         latest ??
@@ -59,7 +54,7 @@ export function createSafetyCopy(vault: Vault): SafetyCopy {
         ));
       const number = (earlier[0] ?? 0) + 1;
       for (const old of earlier) if (old !== previous?.number) await vault.remove(fileName(old));
-      await vault.write(fileName(number), await textAtLeisure(ledger, at), 'utf8');
+      await vault.write(fileName(number), parts.join(''), 'utf8');
 
       latest = { number, photos: photoNames(ledger) };
       return new Set([...latest.photos, ...(previous?.photos ?? [])]);

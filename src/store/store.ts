@@ -76,6 +76,7 @@ export function createStore(services: Services): Store {
     },
     resume() {
       state.setState({ ...momentOf(services.now()), locale: services.locale().tag });
+      if (state.getState().phase === 'ready') void pro.check();
       return sync.run();
     },
   };

@@ -7,6 +7,7 @@ import {
   SvgWidget,
   TextWidget,
   type FlexWidgetStyle,
+  type WidgetInfo,
   type WidgetRepresentation,
 } from 'react-native-android-widget';
 import { describeView, type WidgetSize, type WidgetView } from '@/domain/widget/widgetView';
@@ -19,16 +20,24 @@ interface Scene {
   colours: WidgetColours;
   isSmall: boolean;
   width: number;
+  /** Below 1 where the launcher's cell is too short for the text at its full size. */
+  scale: number;
 }
 
 type Colour = WidgetColours['text'];
 
+const PADDING = 24;
 const ACROSS: FlexWidgetStyle = { flexDirection: 'row', alignItems: 'center' };
 const spring = <FlexWidget style={{ flex: 1 }} />;
 
-export function androidWidget(view: WidgetView, size: WidgetSize, width: number): WidgetRepresentation {
+export function androidWidget(
+  view: WidgetView,
+  size: WidgetSize,
+  { width, height }: Pick<WidgetInfo, 'width' | 'height'>,
+): WidgetRepresentation {
+  const scale = Math.min(Math.max((height - PADDING) / (view.notice ? 146 : 130), 0.7), 1);
   const draw = (colours: WidgetColours): ReactElement =>
-    (view.symbol ? message : figures)({ view, colours, isSmall: size === 'small', width });
+    (view.symbol ? message : figures)({ view, colours, isSmall: size === 'small', width, scale });
   return { light: draw(WIDGET_COLOURS.light), dark: draw(WIDGET_COLOURS.dark) };
 }
 
@@ -45,14 +54,14 @@ function frame({ view }: Scene, style: FlexWidgetStyle, children: ReactElement[]
   );
 }
 
-function line(text: string, color: Colour): ReactElement {
+function line(text: string, color: Colour, scale: number): ReactElement {
   return (
     <TextWidget
       text={text}
       maxLines={1}
       truncate="END"
       allowFontScaling={false}
-      style={{ fontSize: 12, fontFamily: 'PlusJakartaSans_500Medium', color }}
+      style={{ fontSize: Math.floor(12 * scale), fontFamily: 'PlusJakartaSans_500Medium', color }}
     />
   );
 }
@@ -62,7 +71,7 @@ function icon(name: AndroidIcon, colour: Colour, size: number, marginRight: numb
 }
 
 function message(scene: Scene): ReactElement {
-  const { view, colours, isSmall } = scene;
+  const { view, colours, isSmall, scale } = scene;
   const tile = (
     <FlexWidget
       style={{
@@ -85,7 +94,7 @@ function message(scene: Scene): ReactElement {
         allowFontScaling={false}
         style={{ fontSize: 15, fontFamily: 'PlusJakartaSans_700Bold', color: colours.text }}
       />
-      {view.caption ? line(view.caption, colours.grey) : null}
+      {view.caption ? line(view.caption, colours.grey, scale) : null}
     </FlexWidget>
   );
   return isSmall
@@ -94,8 +103,8 @@ function message(scene: Scene): ReactElement {
 }
 
 function figures(scene: Scene): ReactElement {
-  const { view, colours, isSmall } = scene;
-  const notice = view.notice ? [line(view.notice, isSmall ? colours.onLead : colours.grey)] : [];
+  const { view, colours, isSmall, scale } = scene;
+  const notice = view.notice ? [line(view.notice, isSmall ? colours.onLead : colours.grey, scale)] : [];
   if (isSmall)
     return frame(scene, { padding: 12, backgroundColor: colours.lead }, [
       ...lead(scene),
@@ -118,10 +127,10 @@ function figures(scene: Scene): ReactElement {
   ]);
 }
 
-function lead({ view, colours, isSmall, width }: Scene): ReactElement[] {
+function lead({ view, colours, isSmall, width, scale }: Scene): ReactElement[] {
   const fontSize = view.isAmount
-    ? Math.floor(sizeToFit(view.headline, 23, Math.max((isSmall ? width : width / 2 - 8) - 24, 80)))
-    : 17;
+    ? Math.floor(sizeToFit(view.headline, 23 * scale, Math.max((isSmall ? width : width / 2 - 8) - 24, 80)))
+    : Math.floor(17 * scale);
   const headline = (
     <TextWidget
       text={view.headline}
@@ -131,10 +140,10 @@ function lead({ view, colours, isSmall, width }: Scene): ReactElement[] {
       style={{ fontSize, fontFamily: 'MuseoModerno_700Bold', color: colours.onLead }}
     />
   );
-  return [line(view.caption, colours.onLead), headline];
+  return [line(view.caption, colours.onLead, scale), headline];
 }
 
-function pill({ view, colours }: Scene): ReactElement[] {
+function pill({ view, colours, scale }: Scene): ReactElement[] {
   if (!view.pill) return [];
   return [
     <FlexWidget
@@ -148,19 +157,19 @@ function pill({ view, colours }: Scene): ReactElement[] {
       }}
     >
       {icon(view.isAlarm ? 'alarm' : 'calm', colours.onBar, 13, 4)}
-      {line(view.pill, colours.onBar)}
+      {line(view.pill, colours.onBar, scale)}
     </FlexWidget>,
   ];
 }
 
-function rows({ view, colours, isSmall }: Scene): ReactElement[] {
+function rows({ view, colours, isSmall, scale }: Scene): ReactElement[] {
   const ink = isSmall ? colours.onLead : colours.text;
   const marks = { none: ink, key: ink, soon: colours.amber, late: colours.red };
   return view.rows.map(({ text, detail, mark }, at) => (
     <FlexWidget key={at} style={{ ...ACROSS, width: 'match_parent' }}>
       {mark === 'key' ? icon('key', isSmall ? ink : colours.star, 12, 5) : null}
-      <FlexWidget style={{ flex: 1, width: 0, marginRight: 6 }}>{line(text, ink)}</FlexWidget>
-      {line(detail, isSmall ? ink : marks[mark])}
+      <FlexWidget style={{ flex: 1, width: 0, marginRight: 6 }}>{line(text, ink, scale)}</FlexWidget>
+      {line(detail, isSmall ? ink : marks[mark], scale)}
     </FlexWidget>
   ));
 }

@@ -44,11 +44,16 @@ export function iosWidget(props: IosWidgetProps, environment: WidgetEnvironment)
     );
   }
 
+  // A tinted home screen paints every opaque view in one colour, so there the grounds must be faint.
+  const isTinted =
+    environment.widgetRenderingMode === 'accented' || environment.widgetRenderingMode === 'vibrant';
+  const groundOf = (colour: string, alpha: string): ReturnType<typeof padding> =>
+    background(isTinted ? colour + alpha : colour);
   const fill = frame({ maxWidth: 1000, maxHeight: 1000, alignment: 'leading' });
   const root = (ground: string, inset: number): ReturnType<typeof padding>[] => [
     padding({ all: inset }),
     fill,
-    background(ground),
+    groundOf(ground, '00'),
     containerBackground(ground, 'widget'),
     widgetURL(view.url),
   ];
@@ -73,7 +78,7 @@ export function iosWidget(props: IosWidgetProps, environment: WidgetEnvironment)
         systemName={symbol}
         size={17}
         color={colours.onBrand}
-        modifiers={[frame({ width: 44, height: 44 }), background(colours.brand), clipShape('circle')]}
+        modifiers={[frame({ width: 44, height: 44 }), groundOf(colours.brand, '26'), clipShape('circle')]}
       />
     );
     const words = (
@@ -130,7 +135,11 @@ export function iosWidget(props: IosWidgetProps, environment: WidgetEnvironment)
     <HStack
       key="pill"
       spacing={4}
-      modifiers={[padding({ horizontal: 8, vertical: 3 }), background(colours.onBrand), clipShape('capsule')]}
+      modifiers={[
+        padding({ horizontal: 8, vertical: 3 }),
+        groundOf(colours.onBrand, '26'),
+        clipShape('capsule'),
+      ]}
     >
       <Image
         systemName={view.isAlarm ? 'exclamationmark.triangle' : 'checkmark'}
@@ -154,7 +163,12 @@ export function iosWidget(props: IosWidgetProps, environment: WidgetEnvironment)
       <VStack
         alignment="leading"
         spacing={1}
-        modifiers={[padding({ all: 12 }), fill, background(colours.lead), clipShape('roundedRectangle', 16)]}
+        modifiers={[
+          padding({ all: 12 }),
+          fill,
+          groundOf(colours.lead, '26'),
+          clipShape('roundedRectangle', 16),
+        ]}
       >
         {lead}
         <Spacer minLength={0} />

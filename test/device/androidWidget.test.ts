@@ -18,7 +18,7 @@ const runTask = register.mock.lastCall[1]();
 
 const wordsOf = (node) => [node.props.text, ...node.children.map(wordsOf)].filter(Boolean).join('|');
 const drawn = (widgetName) =>
-  runTask({ widgetAction: 'WIDGET_UPDATE', widgetName, widgetId: 1, width: 170 }).then(
+  runTask({ widgetAction: 'WIDGET_UPDATE', widgetName, widgetId: 1, width: 170, height: 170 }).then(
     () => draw.mock.lastCall[0],
   );
 
@@ -47,7 +47,7 @@ describe.each([
 test('publishing redraws the widgets that are on the home screen', async () => {
   jest
     .spyOn(AndroidWidget, 'getWidgetInfo')
-    .mockImplementation(async (widgetName) => [{ widgetName, widgetId: 7, width: 170 }]);
+    .mockImplementation(async (widgetName) => [{ widgetName, widgetId: 7, width: 170, height: 170 }]);
   draw.mockClear();
   await host.publish(WIDGET_STATES[0].snapshot);
   await jest.advanceTimersByTimeAsync(0);

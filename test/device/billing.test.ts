@@ -53,7 +53,7 @@ test('a pending purchase is not finished', async () => {
 test.each([
   ['user-cancelled', 'cancelled'],
   ['deferred-payment', 'pending'],
-  ['already-owned', 'owned'],
+
   ['network-error', 'unavailable'],
 ])('the error %s means %s, as an event or as a rejection', async (code, answer) => {
   expect(await buyUntil(Iap.purchaseErrorListener, { code })).toBe(answer);
@@ -91,4 +91,12 @@ test('a store that never answers is unavailable', async () => {
   const status = createBilling().getProStatus();
   await jest.advanceTimersByTimeAsync(10_000);
   expect(await status).toBe('unavailable');
+});
+
+test.each([
+  ['purchased', 'owned'],
+  ['pending', 'pending'],
+])('"already owned" with a %s purchase means %s', async (purchaseState, answer) => {
+  Iap.getAvailablePurchases.mockResolvedValue([{ ...purchase, purchaseState }]);
+  expect(await buyUntil(Iap.purchaseErrorListener, { code: 'already-owned' })).toBe(answer);
 });

@@ -68,6 +68,8 @@ test('any file can be chosen, and its size is known before it is read', async ()
     undefined,
     expect.objectContaining({ name: 'dues.csv', size: 3 }),
   ]);
+  getDocumentAsync.mockResolvedValue({ assets: [{ name: 'dues.csv', uri: picked.uri }] });
+  expect([...(await (await files.choose()).bytes())]).toEqual([97, 44, 98]);
   expect(getDocumentAsync.mock.lastCall[0].type).toBe('*/*');
 });
 

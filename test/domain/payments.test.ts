@@ -301,3 +301,23 @@ describe('a write-off', () => {
     expect(withDues(100).attempt(writeOff('a', 101)).refusal).toBe('aboveBalance');
   });
 });
+
+test('correcting a tip offers to lower the due that it raised', () => {
+  const books = withDues(1000).run(pay({ a: 1500 }), { overpayment: 'raise' });
+  const correction = pay({ a: 1050 }, { receiptId: firstReceipt(books) });
+  expect(books.attempt(correction).question).toMatchObject({ kind: 'matchDue', amount: 1050 });
+  expect(books.run(correction, { matchDue: true }).account('a')).toMatchObject({
+    standing: 'paid',
+    due: { amount: 1050 },
+  });
+});
+
+test('moving a due to another client gives its credit back, after naming the due that it came from', () => {
+  const books = withDues(100, 100)
+    .project('menu', { client: 'Osteria' })
+    .receipt('a', 150)
+    .run(move('a', 'b', 50));
+  const command = saveDue({ ...books.account('b').due, projectId: 'menu' });
+  expect(books.attempt(command).question.knockOns).toMatchObject([{ after: { credit: 50 } }]);
+  expect(books.run(command, { knockOn: true }).account('b').balance).toBe(100);
+});

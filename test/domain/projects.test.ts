@@ -161,7 +161,7 @@ describe('progress', () => {
 test('a duplicate shifts its dues and milestones, and leaves receipts and history behind', () => {
   const books = new Books(sampleBusiness(TODAY));
   const copy = books
-    .run(duplicateProject('site', 'copy', copyFields(books.bundle('site').project, '2027-03-01')))
+    .run(duplicateProject('site', 'copy', copyFields(books.bundle('site'), '2027-03-01')))
     .bundle('copy');
   expect(copy).toMatchObject({
     project: { progress: 0, deadline: '2027-04-19' },
@@ -224,4 +224,12 @@ describe('the list', () => {
   test('searches names and clients, ignoring case and accents', () => {
     expect(names(filterProjects(ledger.bundles, { query: ' soren ECLAIR' }, TODAY).bundles)).toBe('Éclair');
   });
+});
+
+test('a duplicate of a project with no start date begins with its earliest due', () => {
+  const books = withDues().due('site', 'a', 100, -45).due('site', 'b', 100, -4);
+  const { dues } = books
+    .run(duplicateProject('site', 'copy', copyFields(books.bundle('site'), TODAY)))
+    .bundle('copy');
+  expect(dues.map(({ dueDate }) => dueDate)).toEqual([TODAY, books.at(41)]);
 });

@@ -88,7 +88,7 @@ test.describe('two taps', () => {
       'a payment in full from the Dashboard',
       '/',
       (app) => record(app, 'Deposit'),
-      'Recorded $1,000.00. Nothing left to pay.',
+      'Recorded $1,000.00. Deposit is paid.',
     ],
     [
       'a part payment',

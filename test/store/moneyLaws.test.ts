@@ -24,7 +24,14 @@ const MOVES = {
     const due = { id: old?.id ?? id, projectId: pick(['p0', 'p1', 'p0', 'p1', 'p2'], b), amount };
     return [
       saveDue({ ...due, label: 'Due', dueDate: day }),
-      () => (old ? Object.assign(old, due) : model.dues.push(due)),
+      () => {
+        if (old) Object.assign(old, due);
+        else model.dues.push(due);
+        model.drop(
+          ({ dueId, toDueId }) =>
+            toDueId && CLIENTS[model.due(dueId).projectId] !== CLIENTS[model.due(toDueId).projectId],
+        );
+      },
     ];
   },
   deleteDue(model, { due, a }) {

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { RADIUS } from '@/theme/shape';
 import { usePalette } from '@/theme/usePalette';
 import { Caption } from '../ui/Text';
+import { useAnnounced } from '../ui/useAnnounced';
 
 export const FIELD_INSET = 12;
 
@@ -25,6 +26,7 @@ export function FieldFrame({ ref, error, isFocused, children }: FieldFrameProps)
 }
 
 export function FieldError({ error }: { error?: string }): ReactNode {
+  useAnnounced(error);
   return error ? (
     <Caption role="alert" tone="red" style={styles.note}>
       {error}

@@ -41,11 +41,14 @@ export function percentRule({ isOptional = false } = {}): TextRule {
   );
 }
 
-export function amountRule(money: MoneyFormat, { isOptional = false, most = Infinity } = {}): TextRule {
+export function amountRule(
+  money: MoneyFormat,
+  { isOptional = false, mayBeZero = false, most = Infinity } = {},
+): TextRule {
   return textRule((text) => {
     const parsed = money.parse(text);
     if (parsed.ok) return parsed.amount > most ? `Can’t be more than ${money.format(most)}` : undefined;
-    return isOptional && parsed.problem === 'empty'
+    return (isOptional && parsed.problem === 'empty') || (mayBeZero && parsed.problem === 'zero')
       ? undefined
       : describeAmountProblem(parsed.problem, money);
   });

@@ -22,13 +22,8 @@ export function SheetHost({ children }: { children: ReactNode }): ReactNode {
       {sheets.map((sheet) => (
         <View key={sheet.key} style={StyleSheet.absoluteFill}>
           <Dormant when={sheet !== top}>
-            <Pressable
-              aria-hidden
-              tabIndex={-1}
-              onPress={sheet.dismiss}
-              style={[StyleSheet.absoluteFill, { backgroundColor: palette.scrim }]}
-            />
-            <KeyboardAvoidingView behavior="padding" style={styles.stage}>
+            <KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor: palette.scrim }}>
+              <Pressable aria-hidden tabIndex={-1} onPress={sheet.dismiss} style={StyleSheet.absoluteFill} />
               <View style={[styles.stage, { paddingTop: insets.top + 2 * MARGIN }]}>{sheet.content}</View>
             </KeyboardAvoidingView>
           </Dormant>

@@ -4,11 +4,7 @@ export function onDismissKey(dismiss: () => void): () => void {
   };
   // Text inputs stop their key events, so this listens on the way down.
   document.addEventListener('keydown', onKey, true);
-  window.addEventListener('popstate', dismiss);
-  return () => {
-    document.removeEventListener('keydown', onKey, true);
-    window.removeEventListener('popstate', dismiss);
-  };
+  return () => document.removeEventListener('keydown', onKey, true);
 }
 
 export function takeFocus(): () => void {

@@ -34,7 +34,7 @@ function ProgressSheet({ title, progress }: { title: string; progress: StoreApi<
   const percent = useStore(progress);
   return (
     <Sheet title={title}>
-      <Card role="progressbar" aria-label={title} aria-valuenow={percent}>
+      <Card accessible role="progressbar" aria-label={title} aria-valuenow={percent}>
         <Meter
           height={10}
           parts={[{ size: Math.max(percent, 4), color: palette.brand }]}

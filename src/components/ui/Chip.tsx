@@ -1,9 +1,10 @@
-import type { ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Chip as PaperChip } from 'react-native-paper';
 import { MARGIN, RADIUS } from '@/theme/shape';
 import { TYPE } from '@/theme/type';
 import { usePalette } from '@/theme/usePalette';
+import { useRoom } from '@/theme/useRoom';
 import type { Action } from './Button';
 import { Icon } from './Icon';
 import type { IconName } from './icons';
@@ -13,6 +14,7 @@ interface ChipProps extends Action {
   role?: 'button' | 'radio' | 'checkbox';
   isOn?: boolean;
   isOnCard?: boolean;
+  onPlaced?(x: number): void;
 }
 
 /** Paper's chip is 36 high and tells a browser nothing of its state, so the touch is around it. */
@@ -24,6 +26,7 @@ export function Chip({
   role = 'button',
   isOn = false,
   isOnCard,
+  onPlaced,
 }: ChipProps): ReactNode {
   const palette = usePalette();
   const color = isOn ? palette.page : palette.text;
@@ -34,10 +37,12 @@ export function Chip({
       aria-label={name ?? label}
       aria-checked={role === 'button' ? undefined : isOn}
       onPress={onPress}
+      onLayout={onPlaced && (({ nativeEvent }) => onPlaced(nativeEvent.layout.x))}
       style={styles.target}
     >
       <PaperChip
         accessibilityRole="none"
+        importantForAccessibility="no-hide-descendants"
         icon={icon && (() => <Icon name={icon} size={17} color={color} />)}
         style={[styles.chip, { backgroundColor }]}
         textStyle={[TYPE.body, styles.chipText, icon && styles.afterIcon, { color }]}
@@ -53,10 +58,19 @@ interface ChipsProps {
   isChoice?: boolean;
   /** One line that scrolls to the screen's edges, instead of wrapping. */
   scrolls?: boolean;
+  /** Where along that line the chosen chip starts, to bring it into sight. */
+  chosenAt?: number;
   children: ReactNode;
 }
 
-export function Chips({ label, isChoice, scrolls, children }: ChipsProps): ReactNode {
+export function Chips({ label, isChoice, scrolls, chosenAt = 0, children }: ChipsProps): ReactNode {
+  const scroller = useRef<ScrollView>(null);
+  const { column } = useRoom();
+  useEffect(
+    () => scroller.current?.scrollTo({ x: Math.max(chosenAt - column / 2, 0), animated: false }),
+    [chosenAt, column],
+  );
+
   const chips = (
     <View
       role={isChoice ? 'radiogroup' : 'group'}
@@ -69,6 +83,7 @@ export function Chips({ label, isChoice, scrolls, children }: ChipsProps): React
   if (!scrolls) return chips;
   return (
     <ScrollView
+      ref={scroller}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
@@ -99,10 +114,18 @@ export function ChipChoice<Value>({
   onChange,
   scrolls,
 }: ChoiceProps<Value> & { scrolls?: boolean }): ReactNode {
+  const [starts, setStarts] = useState<Record<number, number>>({});
   return (
-    <Chips label={label} isChoice scrolls={scrolls}>
-      {choices.map((choice) => (
+    <Chips
+      label={label}
+      isChoice
+      scrolls={scrolls}
+      chosenAt={starts[choices.findIndex((choice) => choice.value === value)]}
+    >
+      {' '}
+      {choices.map((choice, at) => (
         <Chip
+          onPlaced={scrolls ? (x) => setStarts((known) => ({ ...known, [at]: x })) : undefined}
           key={String(choice.value)}
           role="radio"
           label={choice.label}

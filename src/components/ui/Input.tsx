@@ -1,5 +1,11 @@
-import type { ReactNode, Ref } from 'react';
-import { TextInput as NativeInput, StyleSheet, type TextInputProps } from 'react-native';
+import { useImperativeHandle, useRef, type ReactNode, type Ref } from 'react';
+import {
+  TextInput as NativeInput,
+  Platform,
+  StyleSheet,
+  type FocusEvent,
+  type TextInputProps,
+} from 'react-native';
 import { TextInput } from 'react-native-paper';
 import { TYPE } from '@/theme/type';
 import { usePalette } from '@/theme/usePalette';
@@ -10,10 +16,22 @@ export interface InputProps extends Omit<TextInputProps, 'selectionColor' | 'cur
 }
 
 /** Paper's input without its frame. The field around it draws the label and the ground. */
-export function Input({ label, style, ...rest }: InputProps): ReactNode {
+export function Input({ ref, label, style, onFocus, ...rest }: InputProps): ReactNode {
   const palette = usePalette();
+  const input = useRef<NativeInput>(null);
+  useImperativeHandle(ref, () => input.current as NativeInput);
+
+  // On iOS, `selectTextOnFocus` does nothing for a field that takes the focus as it appears.
+  function focused(event: FocusEvent): void {
+    if (Platform.OS === 'ios' && rest.selectTextOnFocus)
+      input.current?.setSelection(0, rest.value?.length ?? 0);
+    onFocus?.(event);
+  }
+
   return (
     <TextInput
+      ref={input}
+      onFocus={focused}
       aria-label={label}
       dense
       placeholderTextColor={palette.grey}

@@ -1,5 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useLayoutEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { Platform, View, type ViewProps } from 'react-native';
 import { MARGIN } from '@/theme/shape';
 import { GroupSlice } from './Card';
 import { useClearance } from './clearance';
@@ -47,6 +48,16 @@ function cellsOf<Item>(
   return cells;
 }
 
+/** A browser reports a layout late, and FlashList throws if by then the cell has left the list. */
+function CellFrame({ onLayout, index: _, ...frame }: ViewProps & { index?: number }): ReactNode {
+  const report = useRef(onLayout);
+  useLayoutEffect(() => {
+    report.current = onLayout;
+    return () => void (report.current = undefined);
+  });
+  return <View {...frame} onLayout={(event) => report.current?.(event)} />;
+}
+
 /** Virtualised rows, in groups that each read as one card. */
 export function List<Item>({
   groups,
@@ -88,7 +99,9 @@ export function List<Item>({
       onEndReached={() => cells.length >= most && setReach({ subject, cells: most * 2 })}
       onEndReachedThreshold={3}
       maintainVisibleContentPosition={{ disabled: true }}
+      CellRendererComponent={CellFrame}
       ListHeaderComponent={header}
+      keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
       ListEmptyComponent={empty}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ paddingHorizontal: MARGIN, paddingBottom }}

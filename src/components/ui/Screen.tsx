@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   KeyboardAwareScrollView,
@@ -10,7 +10,7 @@ import { GAP, MARGIN } from '@/theme/shape';
 import { usePalette } from '@/theme/usePalette';
 import { useClearance } from './clearance';
 import { Header, type HeaderProps } from './Header';
-import { RevealContext } from './reveal';
+import { RevealContext, useReveal } from './reveal';
 
 interface ScreenProps extends HeaderProps {
   /** Pinned at the bottom, above the keyboard. */
@@ -23,14 +23,7 @@ interface ScreenProps extends HeaderProps {
 export function Screen({ footer, hasOwnList, children, ...header }: ScreenProps): ReactNode {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
-  const scroller = useRef<KeyboardAwareScrollViewRef>(null);
-  const content = useRef<View>(null);
-  const [reveal] = useState(() => (part: View | null) => {
-    if (content.current)
-      part?.measureLayout(content.current, (_, y) =>
-        scroller.current?.scrollTo({ y: Math.max(y - MARGIN, 0) }),
-      );
-  });
+  const { scroller, content, reveal } = useReveal<KeyboardAwareScrollViewRef>();
   const bottom = useClearance();
 
   return (

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { DARK } from '@/theme/palette';
@@ -68,7 +69,17 @@ const CONFIG: ToastConfig = {
 
 export function Toasts(): ReactNode {
   const insets = useSafeAreaInsets();
-  return <Toast config={CONFIG} type="note" position="bottom" bottomOffset={insets.bottom + ABOVE_BOTTOM} />;
+  // The library follows the keyboard only on iOS, and there it would cover Save.
+  const keyboard = useKeyboardState(({ height }) => height);
+  return (
+    <Toast
+      config={CONFIG}
+      type="note"
+      position="bottom"
+      avoidKeyboard={false}
+      bottomOffset={Math.max(insets.bottom, keyboard) + ABOVE_BOTTOM}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

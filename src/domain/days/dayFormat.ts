@@ -14,10 +14,15 @@ const STYLES = {
 
 export type DayStyle = keyof typeof STYLES;
 
+/** Months and years are Gregorian throughout, whatever calendar the locale prefers. */
+export function gregorian(locale: string): string {
+  return `${locale.replace(/-u-.*/, '')}-u-ca-gregory`;
+}
+
 // A formatter keeps the zone that it was made in. Pinning both sides to one zone takes zones out of it.
 const intlFor = memoiseByKey(
   (locale: string, style: DayStyle) =>
-    new Intl.DateTimeFormat(locale, { ...STYLES[style], timeZone: 'UTC', calendar: 'gregory' }),
+    new Intl.DateTimeFormat(gregorian(locale), { ...STYLES[style], timeZone: 'UTC' }),
 );
 
 export interface DayFormat {

@@ -1,7 +1,7 @@
 import type { Day } from '../days/day';
 import type { Minor } from '../money/amount';
 import type { Account } from '../payments/account';
-import type { Project, Receipt } from './types';
+import type { PaymentDue, Project, Receipt } from './types';
 
 /** A due that the owner did not touch, as it stands and as it would. */
 export interface KnockOn {
@@ -11,7 +11,7 @@ export interface KnockOn {
 
 export interface Overpayment {
   excess: Minor;
-  cause: { kind: 'receipt'; entered: Minor } | { kind: 'lumpSum' } | { kind: 'loweredDue' };
+  cause: { kind: 'receipt'; cash: Minor; deducted: Minor } | { kind: 'lumpSum' } | { kind: 'loweredDue' };
   /** The overpaid dues, each with the amount that would make it match. */
   dues: { account: Account; raisedTo: Minor }[];
   /** The client's other dues after taking the excess, and what would remain as credit. */
@@ -27,6 +27,8 @@ export interface Deletion {
   adjustments: number;
   milestones: number;
   received: Minor;
+  /** What the dues of a deleted receipt will be owed. */
+  owedAfter: Minor;
   knockOns: KnockOn[];
 }
 
@@ -37,7 +39,8 @@ export type Question =
   | { kind: 'knockOn'; knockOns: KnockOn[] }
   | { kind: 'repeatReceipt'; earlier: Receipt; label: string }
   | { kind: 'stillOwed'; amount: Minor; label: string }
-  | { kind: 'extendToPlan'; action: 'change' | 'delete'; laterDues: number }
+  | { kind: 'extendToPlan'; action: 'change' | 'delete'; laterDues: readonly PaymentDue[] }
+  | { kind: 'matchDue'; due: PaymentDue; amount: Minor }
   | { kind: 'completion'; project: Project; owed: Minor }
   | { kind: 'fullProgress'; project: Project; owed: Minor }
   | { kind: 'cancellation'; project: Project; openDues: readonly Account[] }
@@ -55,6 +58,7 @@ export interface Consent {
   repeatReceipt?: true;
   stillOwed?: boolean;
   extendToPlan?: boolean;
+  matchDue?: boolean;
   fillProgress?: boolean;
   markCompleted?: boolean;
   waiveDueIds?: readonly string[];

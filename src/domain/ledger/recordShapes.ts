@@ -126,7 +126,8 @@ export const recordShapes = memoiseByKey(
           maybe.line(of.reference, 'reference') ??
           maybe.notes(of.photoUri, 'photoUri') ??
           is.instant(of.createdAt, 'createdAt') ??
-          maybe.id(of.splitId, 'splitId'),
+          maybe.id(of.splitId, 'splitId') ??
+          maybe.flag(of.setDueAmount, 'setDueAmount'),
         digits,
       ),
       deductions: shape<In<'deductions'>>(

@@ -25,7 +25,8 @@ export const REFUSALS = {
   otherClient: 'Money can only be placed on dues of the same client',
   aboveCredit: 'Can’t be more than the credit',
   aboveBalance: 'Can’t be more than the balance',
-  refundsAboveReceipts: 'A due can’t have more refunded than it received',
+  refundsAboveReceipts:
+    'A due can’t have more refunded than it received. Open the due and remove its refund first.',
   deductionsAboveAmount: 'Tax and fees can’t be more than the amount due',
   emptyShare: 'Too small to split: every share must be more than 0',
   stagesNotWhole: 'The stages must add up to 100%',

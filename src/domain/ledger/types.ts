@@ -90,6 +90,8 @@ export interface Receipt {
   createdAt: Instant;
   /** Shared by the receipts made from one lump sum. */
   splitId?: string;
+  /** Its due was made or raised to match it, so correcting it offers to correct the due. */
+  setDueAmount?: boolean;
 }
 
 export interface Deduction {

@@ -1,7 +1,7 @@
 import { accept, ask, refuse, type Context, type Outcome } from '../ledger/command';
 import type { Deletion, Overpayment } from '../ledger/questions';
 import { amountInRange, type Verdict } from '../ledger/refusals';
-import type { Minor } from '../money/amount';
+import { sumOf, type Minor } from '../money/amount';
 import { brokenMoneyRule } from './account';
 import type { Draft } from './Draft';
 import { describeOverpayment, raiseDues, spreadExcesses, type Excess } from './overpayment';
@@ -14,9 +14,14 @@ export interface OverpaymentRisk {
 }
 
 /** Ends a change to money: checks it, settles it, and asks whatever the owner must confirm. */
-export function conclude(draft: Draft, context: Context, risk?: OverpaymentRisk): Outcome {
+export function conclude(
+  draft: Draft,
+  context: Context,
+  risk?: OverpaymentRisk,
+  meant = draft.openedIds(),
+): Outcome {
   const { consent } = context;
-  const meant = draft.openedIds();
+
   const broken = brokenRule(draft);
   if (broken) return refuse(broken);
 
@@ -40,7 +45,7 @@ export function conclude(draft: Draft, context: Context, risk?: OverpaymentRisk)
 export function concludeDeletion(
   draft: Draft,
   context: Context,
-  deletion: Omit<Deletion, 'knockOns'>,
+  deletion: Omit<Deletion, 'knockOns' | 'owedAfter'>,
   meant: readonly string[] = [],
 ): Outcome {
   const broken = brokenRule(draft);
@@ -48,7 +53,12 @@ export function concludeDeletion(
 
   settle(draft);
   if (!context.consent.deletion)
-    return ask({ kind: 'deletion', ...deletion, knockOns: knockOnsOf(draft, meant) });
+    return ask({
+      kind: 'deletion',
+      ...deletion,
+      owedAfter: sumOf(meant, (dueId) => draft.account(dueId).balance),
+      knockOns: knockOnsOf(draft, meant),
+    });
   return accept(draft.toLedger());
 }
 

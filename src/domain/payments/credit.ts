@@ -39,23 +39,24 @@ export function moveCredit(input: CreditMoveInput): Command {
   };
 }
 
-/** Settles as much of a due as its client's credit can. */
-export function applyClientCredit(dueId: string): Command {
+/** Settles as much of a due as its client's credit can, up to `most`. */
+export function applyClientCredit(dueId: string, most: Minor): Command {
   return (ledger, context) => {
     if (!findAccount(ledger, dueId)) return refuse('missing');
     const draft = new Draft(ledger);
-    drawOnClientCredit(draft, dueId, context);
+    drawOnClientCredit(draft, dueId, context, most);
     return conclude(draft, context);
   };
 }
 
-export function drawOnClientCredit(draft: Draft, toDueId: string, context: Context): void {
+export function drawOnClientCredit(draft: Draft, toDueId: string, context: Context, most = Infinity): void {
   const sources = bundlesSharingMoney(draft.ledger, draft.account(toDueId).project)
     .flatMap((bundle) => accountsOf(bundle).all.filter(({ credit }) => credit > 0))
     .sort(oldestFirst);
-  for (const { due, credit } of sources) {
-    const amount = Math.min(credit, draft.account(toDueId).balance);
-    if (amount === 0) return;
+  let wanted = Math.min(most, draft.account(toDueId).balance);
+  for (const { due } of sources) {
+    const amount = Math.min(draft.account(due.id).credit, wanted);
+    wanted -= amount;
     draft.putMove({
       id: context.newId(),
       fromDueId: due.id,
@@ -64,5 +65,13 @@ export function drawOnClientCredit(draft: Draft, toDueId: string, context: Conte
       day: context.today,
       createdAt: context.now,
     });
+  }
+}
+
+/** Credit stays with its client when a due moves to another client's project. */
+export function returnOtherClientsCredit(draft: Draft, dueId: string): void {
+  for (const move of draft.open(dueId).creditMoves) {
+    if (!canShareMoney(draft.account(move.fromDueId).project, draft.account(move.toDueId).project))
+      draft.putMove({ ...move, amount: 0 });
   }
 }

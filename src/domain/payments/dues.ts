@@ -8,7 +8,7 @@ import { totalOf } from '../money/amount';
 import { tidy } from '../text/searchText';
 import { findAccount, type Account } from './account';
 import { conclude, concludeDeletion } from './conclude';
-import { drawOnClientCredit } from './credit';
+import { drawOnClientCredit, returnOtherClientsCredit } from './credit';
 import { Draft } from './Draft';
 import { termsAreValid, type DueTerms } from './dueRules';
 import { followChange, laterUnpaidInPlan } from './planChanges';
@@ -81,26 +81,30 @@ function changeDue(
   context: Context,
 ): Outcome {
   const after = { ...before, ...fields };
-  const hasChanged = (Object.keys(fields) as (keyof DueFields)[]).some(
-    (name) => before[name] !== after[name],
-  );
-  const later = hasChanged ? laterUnpaidInPlan(ledger, before) : [];
+  const laterDues = laterUnpaidInPlan(ledger, before).flatMap((due) => {
+    const followed = followChange(due, before, after);
+    return (Object.keys(fields) as (keyof DueFields)[]).some((name) => followed[name] !== due[name])
+      ? [followed]
+      : [];
+  });
   const { extendToPlan } = context.consent;
-  if (later.length > 0 && extendToPlan === undefined)
-    return ask({ kind: 'extendToPlan', action: 'change', laterDues: later.length });
+  if (laterDues.length > 0 && extendToPlan === undefined)
+    return ask({ kind: 'extendToPlan', action: 'change', laterDues });
+
+  const changed = extendToPlan ? [after, ...laterDues] : [after];
+  const invalid = changed.map((due) => termsAreValid(due, ledger)).find(Boolean);
+  if (invalid) return refuse(invalid);
 
   const draft = new Draft(ledger);
-  draft.open(before.id).due = after;
-  for (const due of extendToPlan ? later : []) {
-    const followed = followChange(due, before, after);
-    const invalid = termsAreValid(followed, ledger);
-    if (invalid) return refuse(invalid);
-    draft.open(due.id).due = followed;
-  }
-  return conclude(draft, context, {
-    cause: { kind: 'loweredDue' },
-    dues: [{ dueId: before.id, otherCredit: credit }],
-  });
+  for (const due of changed) draft.open(due.id).due = due;
+  const meant = draft.openedIds();
+  if (after.projectId !== before.projectId) returnOtherClientsCredit(draft, after.id);
+  return conclude(
+    draft,
+    context,
+    { cause: { kind: 'loweredDue' }, dues: [{ dueId: before.id, otherCredit: credit }] },
+    meant,
+  );
 }
 
 export function deleteDue(dueId: string): Command {
@@ -111,7 +115,7 @@ export function deleteDue(dueId: string): Command {
     const later = laterUnpaidInPlan(ledger, due);
     const { extendToPlan } = context.consent;
     if (later.length > 0 && extendToPlan === undefined)
-      return ask({ kind: 'extendToPlan', action: 'delete', laterDues: later.length });
+      return ask({ kind: 'extendToPlan', action: 'delete', laterDues: later });
     return removeDues(
       ledger,
       extendToPlan ? [due, ...later] : [due],

@@ -23,9 +23,12 @@ export function openDuesOfClient(ledger: Ledger, project: Project): Account[] {
 }
 
 export function raiseDues(draft: Draft, excesses: readonly Excess[]): void {
-  for (const { dueId, amount } of excesses) {
+  for (const { dueId, amount, receiptId } of excesses) {
     const records = draft.open(dueId);
     records.due = { ...records.due, amount: records.due.amount + amount };
+    records.receipts = records.receipts.map((receipt) =>
+      receipt.id === receiptId ? { ...receipt, setDueAmount: true } : receipt,
+    );
   }
 }
 

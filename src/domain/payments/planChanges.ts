@@ -24,12 +24,12 @@ export function laterUnpaidInPlan(
 export function followChange(later: PaymentDue, before: PaymentDue, after: PaymentDue): PaymentDue {
   const follow = <Name extends keyof PaymentDue>(name: Name): PaymentDue[Name] =>
     before[name] === after[name] ? later[name] : after[name];
-  // Stages have names of their own. Only numbered dues share a label.
+  // Stages have names and amounts of their own. Only repeated dues share them.
   const position = POSITION.exec(later.label)?.[0];
   return {
     ...later,
     projectId: follow('projectId'),
-    amount: follow('amount'),
+    amount: later.planInterval ? follow('amount') : later.amount,
     notes: follow('notes'),
     label: position ? follow('label').replace(POSITION, '') + position : later.label,
     dueDate: followDate(later, before.dueDate, after.dueDate),

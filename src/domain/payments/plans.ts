@@ -8,6 +8,7 @@ import { sumOf, WHOLE, type BasisPoints, type Minor } from '../money/amount';
 import { splitByWeight } from '../money/shares';
 import { tidy } from '../text/searchText';
 import { conclude } from './conclude';
+import { drawOnClientCredit } from './credit';
 import { Draft } from './Draft';
 import { labelIsValid, termsAreValid, type DueTerms } from './dueRules';
 
@@ -69,7 +70,7 @@ function repeatedDues({
   }));
 }
 
-export function addPlan(projectId: string, plan: Plan): Command {
+export function addPlan(projectId: string, plan: Plan, useCredit = false): Command {
   return (ledger, context) => {
     if (!findBundle(ledger, projectId)) return refuse('missing');
     const dues = duesOfPlan(plan);
@@ -80,8 +81,17 @@ export function addPlan(projectId: string, plan: Plan): Command {
     const draft = new Draft(ledger);
     const planId = context.newId();
     const planInterval = plan.kind === 'stages' ? undefined : plan.interval;
-    for (const terms of dues)
-      draft.add({ id: context.newId(), projectId, ...terms, createdAt: context.now, planId, planInterval });
+    for (const terms of dues) {
+      const { due } = draft.add({
+        id: context.newId(),
+        projectId,
+        ...terms,
+        createdAt: context.now,
+        planId,
+        planInterval,
+      });
+      if (useCredit) drawOnClientCredit(draft, due.id, context);
+    }
     return conclude(draft, context);
   };
 }

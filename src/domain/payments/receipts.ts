@@ -13,6 +13,7 @@ import { conclude, concludeDeletion } from './conclude';
 import { Draft } from './Draft';
 import { labelIsValid } from './dueRules';
 import { placeDeductions } from './lumpSum';
+import { correctMatchedDues } from './matchedDues';
 import { findPayment, type Payment } from './payment';
 
 export interface PaymentInput {
@@ -39,12 +40,13 @@ export function savePayment(input: PaymentInput): Command {
     if (invalid) return refuse(invalid);
 
     const draft = draftWithout(ledger, earlier);
-    const entered = totalOf(input.shares) + (input.withheld ?? 0) + (input.fee ?? 0);
+    const cash = totalOf(input.shares);
+    const deducted = (input.withheld ?? 0) + (input.fee ?? 0);
     if (input.newDue) {
       draft.add({
         ...input.newDue,
         label: tidy(input.newDue.label),
-        amount: entered,
+        amount: cash + deducted,
         dueDate: input.receivedOn,
         createdAt: context.now,
       });
@@ -60,8 +62,10 @@ export function savePayment(input: PaymentInput): Command {
       receiptId: receipt.id,
       otherCredit: otherCredits[at] ?? 0,
     }));
+    const question = correctMatchedDues(draft, earlier, context);
+    if (question) return ask(question);
     return conclude(draft, context, {
-      cause: dues.length > 1 ? { kind: 'lumpSum' } : { kind: 'receipt', entered },
+      cause: dues.length > 1 ? { kind: 'lumpSum' } : { kind: 'receipt', cash, deducted },
       dues,
     });
   };
@@ -74,6 +78,9 @@ export function deletePayment(receiptId: string): Command {
 
     const { shares } = payment;
     const draft = draftWithout(ledger, payment);
+    const question = correctMatchedDues(draft, payment, context);
+    if (question) return ask(question);
+
     const deletion = {
       subject: 'receipt' as const,
       name: shares[0]?.account.due.label ?? '',
@@ -182,7 +189,19 @@ function writePayment(
   return shares.map(({ dueId: paymentDueId, amount }, at) => {
     const id =
       (before.get(paymentDueId)?.receipt ?? (splitId ? undefined : earlier?.lead))?.id ?? context.newId();
-    const receipt = { id, paymentDueId, amount, receivedOn, method, reference, photoUri, createdAt, splitId };
+    const setDueAmount = input.newDue ? true : before.get(paymentDueId)?.receipt.setDueAmount;
+    const receipt = {
+      id,
+      paymentDueId,
+      amount,
+      receivedOn,
+      method,
+      reference,
+      photoUri,
+      createdAt,
+      splitId,
+      setDueAmount,
+    };
     const deductions = [
       { kind: 'withheld_tax' as const, amount: placed[at]?.withheld ?? 0 },
       { kind: 'fee' as const, amount: placed[at]?.fee ?? 0 },

@@ -2,18 +2,24 @@ import { dayAt, daysBetween, monthsBetween, plusDays, plusMonths, type Day } fro
 import { findBundle, withBundle } from '../ledger/bundles';
 import { accept, refuse, type Command } from '../ledger/command';
 import { dayExists } from '../ledger/refusals';
-import type { PaymentDue, Project } from '../ledger/types';
+import type { Bundle, PaymentDue } from '../ledger/types';
 import { groupBy } from '../lists';
 import { createProject, type NewProject } from './commands';
 
-/** Where a day of the original falls in a copy that starts on `startDate`. */
-function shiftToStart(original: Project, startDate: Day, day: Day): Day {
-  return plusDays(day, daysBetween(original.startDate ?? dayAt(original.createdAt), startDate));
+/** How far a copy that starts on `startDate` lies from the original, or without a start, from its earliest day. */
+function daysAhead({ project, dues, milestones }: Bundle, startDate: Day): number {
+  const [earliest = startDate] = [
+    dayAt(project.createdAt),
+    project.deadline,
+    ...dues.map(({ dueDate }) => dueDate),
+    ...milestones.map(({ date }) => date),
+  ].sort();
+  return daysBetween(project.startDate ?? earliest, startDate);
 }
 
 /** What a copy starts from: the same terms, and none of the progress. */
-export function copyFields(original: Project, startDate: Day): NewProject {
-  const { name, client, contractValue, isKey, notes, reminderOffsetsDays, deadline } = original;
+export function copyFields(original: Bundle, startDate: Day): NewProject {
+  const { name, client, contractValue, isKey, notes, reminderOffsetsDays, deadline } = original.project;
   return {
     name,
     client,
@@ -22,7 +28,7 @@ export function copyFields(original: Project, startDate: Day): NewProject {
     notes,
     reminderOffsetsDays,
     startDate,
-    deadline: deadline && shiftToStart(original, startDate, deadline),
+    deadline: deadline && plusDays(deadline, daysAhead(original, startDate)),
   };
 }
 
@@ -35,7 +41,8 @@ export function duplicateProject(originalId: string, id: string, fields: NewProj
     const copy = created.kind === 'accepted' && created.ledger !== ledger && findBundle(created.ledger, id);
     if (!copy) return created;
 
-    const shift = (day: Day): Day => shiftToStart(original.project, fields.startDate ?? context.today, day);
+    const ahead = daysAhead(original, fields.startDate ?? context.today);
+    const shift = (day: Day): Day => plusDays(day, ahead);
     const plans = groupBy(original.dues, ({ planId }) => planId);
     // A monthly plan stays on one day of the month.
     const shiftDue = ({ dueDate, planId, planInterval }: PaymentDue): Day => {

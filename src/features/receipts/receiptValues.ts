@@ -1,16 +1,8 @@
-import { array, mixed, number, object, string, type ObjectSchema } from 'yup';
-import {
-  amountRule,
-  amountText,
-  lineRule,
-  pastDayRule,
-  ruledBy,
-  textRule,
-} from '@/components/form/fieldRules';
+import { array, boolean, mixed, number, object, string, type ObjectSchema } from 'yup';
+import { amountRule, amountText, lineRule, pastDayRule, ruledBy } from '@/components/form/fieldRules';
 import type { Formats } from '@/components/ui/formats';
 import { METHODS, type Ledger, type Method } from '@/domain/ledger/types';
 import type { Minor } from '@/domain/money/amount';
-import { describeAmountProblem } from '@/domain/money/parseAmount';
 import type { Account } from '@/domain/payments/account';
 import { labelIsValid } from '@/domain/payments/dueRules';
 import { lastMethod, type Payment } from '@/domain/payments/payment';
@@ -21,6 +13,8 @@ export interface ReceiptValues {
   newDueProjectId: string;
   newDueLabel: string;
   amount: string;
+  /** Until the owner sets it, the amount is whatever settles the chosen dues. */
+  isAmountSet: boolean;
   /** The cash for each due, once the owner has adjusted any. Until then it is spread oldest first. */
   shares: string[] | null;
   withheld: Minor;
@@ -32,12 +26,6 @@ export interface ReceiptValues {
 }
 
 export function receiptSchema({ money, today }: Formats): ObjectSchema<ReceiptValues> {
-  const share = textRule((text) => {
-    const parsed = money.parse(text);
-    return parsed.ok || parsed.problem === 'empty' || parsed.problem === 'zero'
-      ? undefined
-      : describeAmountProblem(parsed.problem, money);
-  });
   return object({
     dueIds: mixed<string[]>()
       .defined()
@@ -47,7 +35,10 @@ export function receiptSchema({ money, today }: Formats): ObjectSchema<ReceiptVa
       .defined()
       .when('newDueProjectId', { is: Boolean, then: () => ruledBy(labelIsValid) }),
     amount: amountRule(money),
-    shares: array(share).nullable().defined(),
+    isAmountSet: boolean().defined(),
+    shares: array(amountRule(money, { isOptional: true, mayBeZero: true }))
+      .nullable()
+      .defined(),
     withheld: number().defined(),
     fee: number().defined(),
     method: string().oneOf(METHODS).defined(),
@@ -67,6 +58,7 @@ export function valuesForNew(
     newDueProjectId: '',
     newDueLabel: '',
     amount: amountText(account?.balance, money),
+    isAmountSet: false,
     shares: null,
     withheld: 0,
     fee: 0,
@@ -87,6 +79,7 @@ export function valuesOf(
     newDueProjectId: '',
     newDueLabel: '',
     amount: money.format(amount),
+    isAmountSet: true,
     shares: shares.length > 1 ? shares.map(({ receipt }) => money.format(receipt.amount)) : null,
     withheld,
     fee,

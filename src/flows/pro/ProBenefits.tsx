@@ -6,12 +6,14 @@ import { Group } from '@/components/ui/Card';
 import { Stack } from '@/components/ui/layout';
 import { Row } from '@/components/ui/Row';
 import { Tile } from '@/components/ui/Tile';
+import { useAnnounced } from '@/components/ui/useAnnounced';
 import { LIMITS } from '@/domain/ledger/limits';
 import { STORE_MESSAGES, type ProOffer } from './useProOffer';
 
 /** Without an offer, Pro is already unlocked. */
 export function ProBenefits({ offer }: { offer?: ProOffer }): ReactNode {
   const answer = offer?.answer;
+  useAnnounced(answer && STORE_MESSAGES[answer]);
   return (
     <>
       {answer && (

@@ -50,7 +50,7 @@ export function OverpaymentSheet({
             {...option('spread')}
             leading={<Tile icon="transfer" tone="blue" />}
             title={`Put it on the next ${spread.onto.length > 1 ? 'dues' : 'due'}`}
-            detail={describeSpread(spread, money)}
+            detail={describeSpread(overpayment, money)}
           />
         )}
         <ChoiceRow
@@ -68,13 +68,15 @@ function describeCause({ cause, dues, excess }: Overpayment, money: MoneyFormat)
   const names = listOf(dues.map(({ account }) => account.due.label));
   if (cause.kind === 'loweredDue') return `${names} has already received more than its new amount.`;
   if (cause.kind === 'lumpSum') return `This payment gives ${names} more than is left.`;
-  return `${names} has ${money.format(cause.entered - excess)} left and you entered ${money.format(cause.entered)}.`;
+  const deducted = cause.deducted > 0 ? `, plus ${money.format(cause.deducted)} of tax or fees` : '';
+  return `${names} has ${money.format(cause.cash + cause.deducted - excess)} left and you entered ${money.format(cause.cash)}${deducted}.`;
 }
 
-function describeSpread({ onto, left }: Overpayment['spread'], money: MoneyFormat): string {
-  const effects = onto.map(({ due, balance }) =>
-    balance > 0 ? `${due.label} drops to ${money.format(balance)}` : `${due.label} is paid`,
-  );
+function describeSpread({ dues, spread: { onto, left } }: Overpayment, money: MoneyFormat): string {
+  const effects = onto.map(({ due, project, balance }) => {
+    const name = project.id === dues[0]?.account.project.id ? due.label : `${due.label} of ${project.name}`;
+    return balance > 0 ? `${name} drops to ${money.format(balance)}` : `${name} is paid`;
+  });
   const named =
     effects.length > MOST_NAMED ? [`${effects.length - 1} dues are paid`, ...effects.slice(-1)] : effects;
   return listOf(left > 0 ? [...named, `${money.format(left)} stays as credit`] : named);

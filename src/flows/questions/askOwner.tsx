@@ -1,3 +1,4 @@
+import { DueTermsList } from '@/components/DueTermsList';
 import { confirm } from '@/components/sheets/confirm';
 import { openSheet } from '@/components/sheets/sheetStack';
 import { dayFormat } from '@/domain/days/dayFormat';
@@ -68,9 +69,17 @@ export async function askOwner(question: Question, store: Store): Promise<Consen
     case 'extendToPlan':
       return answer('extendToPlan', {
         title: `${question.action === 'change' ? 'Change' : 'Delete'} the later dues too?`,
-        detail: `This due’s plan has ${countOf(question.laterDues, 'later due')} with nothing paid.`,
+        detail: `This due’s plan has ${countOf(question.laterDues.length, 'later due')} with nothing paid${question.action === 'change' ? ', which would become' : ''}:`,
+        children: <DueTermsList dues={question.laterDues} />,
         yes: 'This and later',
         no: 'Only this one',
+      });
+    case 'matchDue':
+      return answer('matchDue', {
+        title: question.amount > 0 ? 'Lower the due to match?' : 'Remove its due too?',
+        detail: `${question.due.label} took its amount from this receipt. If it stays as it is, ${money.format(question.due.amount - question.amount)} will be owed.`,
+        yes: question.amount > 0 ? 'Lower the due' : 'Remove the due',
+        no: 'Keep the due',
       });
     case 'completion':
       return answer('fillProgress', {

@@ -3,7 +3,7 @@ import type { MoneyFormat } from '@/domain/money/moneyFormat';
 import { countOf, listOf } from '@/domain/text/phrases';
 
 export function describeDeletion(
-  { subject, name, dues, receipts, adjustments, milestones, received, knockOns }: Deletion,
+  { subject, name, dues, receipts, adjustments, milestones, received, owedAfter, knockOns }: Deletion,
   money: MoneyFormat,
 ): { title: string; detail: string } {
   const others = knockOns.length > 0 ? ' Credit that was moved goes back, which changes:' : '';
@@ -11,7 +11,7 @@ export function describeDeletion(
     const deductions = adjustments > 0 ? ', with the tax or fee that was entered with it' : '';
     return {
       title: `Delete this receipt of ${money.format(received)}?`,
-      detail: `It is taken off ${dues > 1 ? countOf(dues, 'due') : name}${deductions}.${others}`,
+      detail: `It is taken off ${dues > 1 ? countOf(dues, 'due') : name}${deductions}. ${money.format(owedAfter)} will be owed.${others}`,
     };
   }
 

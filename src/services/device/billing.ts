@@ -7,11 +7,12 @@ const ANSWERS: Partial<Record<Iap.ErrorCode, StoreAnswer>> = {
   [Iap.ErrorCode.UserCancelled]: 'cancelled',
   [Iap.ErrorCode.Pending]: 'pending',
   [Iap.ErrorCode.DeferredPayment]: 'pending',
-  [Iap.ErrorCode.AlreadyOwned]: 'owned',
 };
 
+const codeOf = (error: unknown): Iap.ErrorCode => (error as { code: Iap.ErrorCode }).code;
+
 function answerTo(error: unknown): StoreAnswer {
-  return ANSWERS[(error as { code: Iap.ErrorCode }).code] ?? 'unavailable';
+  return ANSWERS[codeOf(error)] ?? 'unavailable';
 }
 
 /** Google refunds a purchase that is not acknowledged in three days, so each sighting tries again. */
@@ -38,7 +39,10 @@ export function createBilling(): Billing {
   Iap.purchaseUpdatedListener(
     (purchase) => purchase.productId === PRO_PRODUCT && announce(answerFor([purchase])),
   );
-  Iap.purchaseErrorListener((error) => announce(answerTo(error)));
+  // Google also says "already owned" of a purchase that is still pending, so the purchases decide.
+  const announceError = async (error: unknown): Promise<void> =>
+    announce(codeOf(error) === Iap.ErrorCode.AlreadyOwned ? await getProStatus() : answerTo(error));
+  Iap.purchaseErrorListener(announceError);
 
   const connect = async (): Promise<void> => {
     if (!(await Iap.initConnection())) throw new Error('The store did not connect');
@@ -70,14 +74,11 @@ export function createBilling(): Billing {
               request: { apple: { sku: PRO_PRODUCT }, google: { skus: [PRO_PRODUCT] } },
             }),
           )
-          .then(
-            (result) => {
-              // iOS sends no second event for a transaction that it has reported before.
-              const purchases = [result ?? []].flat();
-              if (purchases.length > 0) announce(answerFor(purchases));
-            },
-            (error) => announce(answerTo(error)),
-          );
+          .then((result) => {
+            // iOS sends no second event for a transaction that it has reported before.
+            const purchases = [result ?? []].flat();
+            if (purchases.length > 0) announce(answerFor(purchases));
+          }, announceError);
       }),
     restore: () =>
       connect()

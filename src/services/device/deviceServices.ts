@@ -7,6 +7,7 @@ import { createFiles } from './files';
 import { haptic } from './haptic';
 import { createNotifier } from './notifier';
 import { createPagedRepo } from './repo/pagedRepo';
+import { createZoneFollower } from './zone';
 
 /** `space` names the storage, so that sample data can be kept apart from real data. */
 export function deviceServices(space: string): Omit<Services, 'billing' | 'widgetHost'> {
@@ -19,6 +20,7 @@ export function deviceServices(space: string): Omit<Services, 'billing' | 'widge
       return { tag: locale.languageTag, currency: currencyOf(locale) };
     },
     now: () => new Date(),
+    followZone: createZoneFollower(),
     newId: randomUUID,
     haptic,
   };

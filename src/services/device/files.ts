@@ -1,7 +1,8 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
+import { MEGABYTE } from '@/domain/text/readTextFile';
 import type { Files } from '../Files';
 import { takePhoto } from './takePhoto';
 import { createVault } from './vault';
@@ -18,6 +19,19 @@ function removeFromCache(name: string): void {
   if (folder.exists) folder.delete();
 }
 
+/** `File.bytes` holds two copies on Android's small Java heap, too much for a backup full of photos. */
+function readInParts(file: File): Uint8Array {
+  const bytes = new Uint8Array(file.size);
+  const handle = file.open(FileMode.ReadOnly);
+  try {
+    for (let at = 0; at < bytes.length; at += MEGABYTE)
+      bytes.set(handle.readBytes(Math.min(MEGABYTE, bytes.length - at)), at);
+  } finally {
+    handle.close();
+  }
+  return bytes;
+}
+
 export function createFiles(space: string): Files {
   return {
     vault: createVault(space),
@@ -28,7 +42,7 @@ export function createFiles(space: string): Files {
       const picked = assets?.[0];
       if (!picked) return undefined;
       const file = new File(picked.uri);
-      return { name: picked.name, size: file.size, bytes: () => file.bytes() };
+      return { name: picked.name, size: file.size, bytes: async () => readInParts(file) };
     },
     async startExport(name, type) {
       const file = new File(Paths.cache, EXPORTS, name);
@@ -43,6 +57,9 @@ export function createFiles(space: string): Files {
       };
     },
     clearCache: async () => [EXPORTS, ...PICKERS_FOLDERS].forEach(removeFromCache),
-    shareText: (message) => Share.share({ message }).then(() => 'shared'),
+    shareText: (message) =>
+      Share.share({ message }).then(({ action }) =>
+        action === Share.dismissedAction ? 'cancelled' : 'shared',
+      ),
   };
 }

@@ -35,10 +35,10 @@ export function createFiles(space: string): Files {
     async shareText(text) {
       if (typeof navigator.share !== 'function')
         return navigator.clipboard.writeText(text).then(() => 'copied');
-      await navigator.share({ text }).catch((error: Error) => {
-        if (error.name !== 'AbortError') throw error;
-      });
-      return 'shared';
+      return navigator.share({ text }).then(
+        () => 'shared',
+        (error: Error) => (error.name === 'AbortError' ? 'cancelled' : Promise.reject(error)),
+      );
     },
   };
 }

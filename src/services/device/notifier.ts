@@ -5,11 +5,15 @@ import type { Notifier, Permission } from '../Notifier';
 
 const CHANNEL = 'reminders';
 
-function permissionOf({ status, canAskAgain }: Notifications.NotificationPermissionsStatus): Permission {
+function permissionOf({
+  status,
+  granted,
+  canAskAgain,
+}: Notifications.NotificationPermissionsStatus): Permission {
   // Not `granted`, which on Android stays true when the app's notifications are switched off.
   if (status === 'granted') return 'granted';
   // Android 13 reports "denied" before it has ever asked.
-  return canAskAgain ? 'undetermined' : 'denied';
+  return canAskAgain && !granted ? 'undetermined' : 'denied';
 }
 
 /** Android shows its permission prompt only once a channel exists. */

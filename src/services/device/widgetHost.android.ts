@@ -12,9 +12,9 @@ const SMALL = 'PaidmarkSmall';
 const MEDIUM = 'PaidmarkMedium';
 
 export function createWidgetHost(space: string): WidgetHost {
-  const draw = async ({ widgetName, width }: WidgetInfo): Promise<WidgetRepresentation> => {
-    const size = widgetName === MEDIUM ? 'medium' : 'small';
-    return androidWidget(await storedView(space, size), size, width);
+  const draw = async (info: WidgetInfo): Promise<WidgetRepresentation> => {
+    const size = info.widgetName === MEDIUM ? 'medium' : 'small';
+    return androidWidget(await storedView(space, size), size, info);
   };
   // Android runs this without the app's screens: when a widget is added or resized, and every 30 minutes.
   registerWidgetTaskHandler(async ({ widgetInfo, renderWidget }) => renderWidget(await draw(widgetInfo)));

@@ -13,9 +13,9 @@ export function PermissionBanner(): ReactNode {
 
   async function turnOn(): Promise<void> {
     // Until the system has asked, iOS has no switch to show in its settings.
-    const answer = permission === 'undetermined' ? await notifier.requestPermission() : permission;
-    const isUnchanged = answer === permission;
-    if (isUnchanged && !(await notifier.openSettings())) {
+    if (permission === 'undetermined') {
+      await notifier.requestPermission();
+    } else if (!(await notifier.openSettings())) {
       await explain({
         title: 'Allow notifications',
         detail:

@@ -15,6 +15,7 @@ import { Row } from '@/components/ui/Row';
 import { findBundle } from '@/domain/ledger/bundles';
 import type { Ledger } from '@/domain/ledger/types';
 import { findAccount, type Account } from '@/domain/payments/account';
+import { nextLabel } from '@/domain/payments/dueRules';
 import { saveDue } from '@/domain/payments/dues';
 import { pickProject } from '@/flows/pickers/pickProject';
 import { tryOut } from '@/flows/tryOut';
@@ -29,7 +30,7 @@ interface DueFormFieldsProps {
 }
 
 export function DueFormFields({
-  form: { control, setValue },
+  form: { control, setValue, getFieldState },
   ledger,
   dueId,
   account,
@@ -48,16 +49,19 @@ export function DueFormFields({
   const preview = isAsSaved ? undefined : tryOut(saveDue(input), ledger, today);
   const after = preview && findAccount(preview, dueId);
 
+  async function chooseProject(): Promise<void> {
+    const bundle = findBundle(ledger, (await pickProject(ledger))?.id);
+    if (!bundle) return;
+    onChange(bundle.project.id);
+    if (!account && !getFieldState('label').isDirty) setValue('label', nextLabel(bundle));
+  }
+
   return (
     <>
+      {' '}
       <View ref={projectRow} collapsable={false}>
         <Group>
-          <Row
-            icon="project"
-            title="Project"
-            value={project?.name ?? 'Choose'}
-            onPress={() => pickProject(ledger).then((picked) => picked && onChange(picked.id))}
-          />
+          <Row icon="project" title="Project" value={project?.name ?? 'Choose'} onPress={chooseProject} />
         </Group>
         <FieldError error={error?.message} />
       </View>

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useWatch, type UseFormReturn } from 'react-hook-form';
+import { useFormState, useWatch, type UseFormReturn } from 'react-hook-form';
 import { DayField } from '@/components/form/DayField';
 import { MethodChoice } from '@/components/form/MethodChoice';
 import { Group } from '@/components/ui/Card';
@@ -8,8 +8,8 @@ import { useFormats } from '@/components/ui/formats';
 import { Tile } from '@/components/ui/Tile';
 import { findBundle } from '@/domain/ledger/bundles';
 import type { Ledger } from '@/domain/ledger/types';
-import { clientCredit } from '@/domain/payments/credit';
 import type { DueValues } from '../hooks/useDueForm';
+import { CreditSwitch } from './CreditSwitch';
 
 const EDITED = { shouldDirty: true };
 
@@ -20,13 +20,13 @@ export function NewDueOptions({
   form: UseFormReturn<DueValues>;
   ledger: Ledger;
 }): ReactNode {
-  const { money, today } = useFormats();
+  const { today } = useFormats();
   const [projectId, useCredit, isReceived, method, dueDate] = useWatch({
     control,
     name: ['projectId', 'useCredit', 'isReceived', 'method', 'dueDate'],
   });
   const project = findBundle(ledger, projectId)?.project;
-  const credit = project ? clientCredit(ledger, project) : 0;
+  const { dirtyFields } = useFormState({ control });
 
   function toggleReceived(): void {
     setValue('isReceived', !isReceived, EDITED);
@@ -35,17 +35,13 @@ export function NewDueOptions({
 
   return (
     <>
+      <CreditSwitch
+        ledger={ledger}
+        project={project}
+        isOn={useCredit}
+        onChange={(isOn) => setValue('useCredit', isOn, EDITED)}
+      />
       <Group>
-        {credit > 0 && (
-          <ChoiceRow
-            role="switch"
-            leading={<Tile icon="credit" tone="blue" />}
-            title={`Use ${money.format(credit)} of credit`}
-            detail="From an earlier overpayment"
-            isOn={useCredit}
-            onPress={() => setValue('useCredit', !useCredit, EDITED)}
-          />
-        )}
         <ChoiceRow
           role="switch"
           leading={<Tile icon="moneyIn" tone="green" />}
@@ -57,7 +53,13 @@ export function NewDueOptions({
       </Group>
       {isReceived && (
         <>
-          <DayField control={control} name="receivedOn" label="Date received" latest={today} />
+          <DayField
+            control={control}
+            name="receivedOn"
+            label="Date received"
+            latest={today}
+            onPick={(day) => dirtyFields.dueDate || setValue('dueDate', day)}
+          />
           <MethodChoice value={method} onChange={(picked) => setValue('method', picked, EDITED)} />
         </>
       )}

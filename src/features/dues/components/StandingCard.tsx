@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { cancelledMark } from '@/components/DueRow';
+import { cancelledMark, whatArrived } from '@/components/DueRow';
 import { STANDING_LOOKS } from '@/components/looks';
 import { Amount } from '@/components/ui/Amount';
 import { Badge } from '@/components/ui/Badge';
@@ -19,7 +19,7 @@ import { refundFrom, spendCredit } from './adjustmentSheets';
 export function StandingCard({ ledger, account }: { ledger: Ledger; account: Account }): ReactNode {
   const palette = usePalette();
   const { money, days, today } = useFormats();
-  const { due, balance, credit, received } = account;
+  const { due, balance, credit } = account;
   const badge = <Badge {...STANDING_LOOKS[standingOf(account, today)]} />;
 
   if (credit > 0) {
@@ -59,13 +59,7 @@ export function StandingCard({ ledger, account }: { ledger: Ledger; account: Acc
         </Inline>
         <Amount type="hero" value={balance} share={0.95} />
         <Caption>
-          {capitalise(
-            facts(
-              when,
-              received > 0 ? `${money.format(received)} received` : 'nothing received',
-              cancelledMark(account),
-            ),
-          )}
+          {capitalise(facts(when, whatArrived(account, money) || 'nothing received', cancelledMark(account)))}
         </Caption>
       </Stack>
       {balance > 0 && (

@@ -69,7 +69,11 @@ export function Statement({ ledger, account }: { ledger: Ledger; account: Accoun
         {received > refunded && (
           <Row icon="moneyOut" title="Refund money received" onPress={() => refundFrom(account)} />
         )}
-        <Row icon="project" title="Open the project" onPress={() => go.project(due.projectId)} />
+        <Row
+          icon="project"
+          title="Open the project"
+          onPress={() => go.to('ProjectDetail', { projectId: due.projectId }, { pop: true })}
+        />
       </Group>
     </Section>
   );

@@ -36,6 +36,7 @@ export function DueEditorScreen({ route: { params = {} } }: ScreenProps<'DueEdit
     );
   return (
     <DueEditor
+      key={params.dueId}
       ledger={ledger}
       account={account}
       bundle={second ? findBundle(ledger, params.projectId) : first}

@@ -1,19 +1,17 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
+import { DueTermsList } from '@/components/DueTermsList';
 import { AmountField } from '@/components/form/TextField';
-import { Amount } from '@/components/ui/Amount';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { useFormats } from '@/components/ui/formats';
-import { GrowingGroup } from '@/components/ui/GrowingGroup';
-import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { Segments } from '@/components/ui/Segments';
 import { Text } from '@/components/ui/Text';
 import { findBundle } from '@/domain/ledger/bundles';
 import { REFUSALS } from '@/domain/ledger/refusals';
-import type { Bundle } from '@/domain/ledger/types';
+import type { Bundle, Ledger } from '@/domain/ledger/types';
 import { totalOf } from '@/domain/money/amount';
 import { addPlan, duesOfPlan } from '@/domain/payments/plans';
 import { capitalise } from '@/domain/text/phrases';
@@ -22,6 +20,7 @@ import { useEditor } from '@/flows/useEditor';
 import { useGo } from '@/flows/useGo';
 import { useShownLedger } from '@/flows/useShownLedger';
 import type { ScreenProps } from '@/navigation/routes';
+import { CreditSwitch } from '../components/CreditSwitch';
 import { PlanFields } from '../components/PlanFields';
 import { PLAN_KINDS, planOf, usePlanForm, type PlanKind, type PlanValues } from '../hooks/usePlanForm';
 
@@ -29,17 +28,23 @@ const KIND_CHOICES = PLAN_KINDS.map((value) => ({ value, label: capitalise(value
 const USUAL_LABELS: Partial<Record<PlanKind, string>> = { instalments: 'Instalment', retainer: 'Retainer' };
 
 export function PlanEditorScreen({ route }: ScreenProps<'PlanEditor'>): ReactNode {
-  const bundle = findBundle(useShownLedger(), route.params.projectId);
-  return bundle ? <PlanEditor bundle={bundle} /> : <Missing noun="project" />;
+  const ledger = useShownLedger();
+  const bundle = findBundle(ledger, route.params.projectId);
+  return bundle ? (
+    <PlanEditor key={bundle.project.id} ledger={ledger} bundle={bundle} />
+  ) : (
+    <Missing noun="project" />
+  );
 }
 
-function PlanEditor({ bundle }: { bundle: Bundle }): ReactNode {
+function PlanEditor({ ledger, bundle }: { ledger: Ledger; bundle: Bundle }): ReactNode {
   const go = useGo();
-  const { money, days } = useFormats();
+  const { money } = useFormats();
   const { control, setValue, handleSubmit } = usePlanForm(bundle);
-  const { isDirty } = useFormState({ control });
+  const { isDirty, dirtyFields, defaultValues } = useFormState({ control });
   const save = useEditor(isDirty);
   const values = useWatch({ control }) as PlanValues;
+  const [useCredit, setUseCredit] = useState(false);
   const plan = planOf(values, money);
   const dues = duesOfPlan(plan);
   const added = typeof dues === 'string' ? 'dues' : `${dues.length} dues`;
@@ -47,6 +52,9 @@ function PlanEditor({ bundle }: { bundle: Bundle }): ReactNode {
   function switchTo(kind: PlanKind): void {
     const label = USUAL_LABELS[kind];
     if (label && Object.values(USUAL_LABELS).includes(values.repeat.label)) setValue('repeat.label', label);
+    // What is left of the contract is a likely total, but not a likely amount to repeat.
+    if (!dirtyFields.amount || !values.amount)
+      setValue('amount', kind === 'retainer' ? '' : (defaultValues?.amount ?? ''));
     setValue('kind', kind);
   }
 
@@ -58,7 +66,9 @@ function PlanEditor({ bundle }: { bundle: Bundle }): ReactNode {
       footer={
         <Button
           label={`Add ${added}`}
-          onPress={handleSubmit(() => save(addPlan(bundle.project.id, plan), `Added ${added}`, go.back))}
+          onPress={handleSubmit(() =>
+            save(addPlan(bundle.project.id, plan, useCredit), `Added ${added}`, go.back),
+          )}
         />
       }
     >
@@ -69,6 +79,7 @@ function PlanEditor({ bundle }: { bundle: Bundle }): ReactNode {
         label={values.kind === 'retainer' ? 'Amount each time' : 'Total to plan'}
       />
       <PlanFields kind={values.kind} control={control} />
+      <CreditSwitch ledger={ledger} project={bundle.project} isOn={useCredit} onChange={setUseCredit} />
       <Section
         title="Preview"
         aside={
@@ -86,18 +97,7 @@ function PlanEditor({ bundle }: { bundle: Bundle }): ReactNode {
             title={plan.amount > 0 ? REFUSALS[dues] : 'The dues show here once there is an amount'}
           />
         ) : (
-          <GrowingGroup
-            items={dues}
-            renderItem={({ label, amount, dueDate }, at) => (
-              <Row
-                key={at}
-                title={label}
-                detail={days.styled(dueDate, 'full')}
-                lines={1}
-                value={<Amount value={amount} />}
-              />
-            )}
-          />
+          <DueTermsList dues={dues} />
         )}
       </Section>
     </Screen>

@@ -84,7 +84,13 @@ export function Tour({ onDone, onImport }: { onDone(): void; onImport(): void })
           </View>
         ))}
       </ScrollView>
-      <Inline gap={6} role="img" aria-label={`Panel ${page + 1} of ${PANELS.length}`} style={styles.dots}>
+      <Inline
+        gap={6}
+        accessible
+        role="img"
+        aria-label={`Panel ${page + 1} of ${PANELS.length}`}
+        style={styles.dots}
+      >
         {PANELS.map(({ title }, at) => (
           <View
             key={title}

@@ -108,7 +108,7 @@ function openList({ due, overdue }: DuesBySegment, name: ListName, formats: Form
 }
 
 function settledList(paid: readonly Account[], name: 'paid' | 'credit', formats: Formats): PaymentList {
-  const sum = (figure: 'received' | 'credit' | 'writtenOff' | 'waived'): Minor =>
+  const sum = (figure: 'received' | 'credit' | 'writtenOff' | 'waived' | 'refunded'): Minor =>
     sumOf(paid, (account) => account[figure]);
   if (name === 'credit') {
     const holding = paid.filter(({ credit }) => credit > 0);
@@ -120,7 +120,10 @@ function settledList(paid: readonly Account[], name: 'paid' | 'credit', formats:
   }
   return {
     totals: [{ label: `Paid · ${paid.length}`, amount: sum('received'), tone: 'green' }],
-    apart: apartFrom({ 'Written off': sum('writtenOff'), Waived: sum('waived') }, formats),
+    apart: apartFrom(
+      { 'Written off': sum('writtenOff'), Waived: sum('waived'), Refunded: sum('refunded') },
+      formats,
+    ),
     groups: monthly(paid, 'received', formats),
   };
 }

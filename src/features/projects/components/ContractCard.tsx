@@ -17,7 +17,11 @@ export function ContractCard({ bundle, onPlan }: { bundle: Bundle; onPlan(): voi
   const figures = contractFigures(bundle, today);
   const { contractValue } = bundle.project;
   const parts = [
-    { label: 'Received', size: figures.received, color: palette.brand },
+    {
+      label: figures.refunded > 0 ? 'Received, less refunds' : 'Received',
+      size: figures.received - figures.refunded,
+      color: palette.brand,
+    },
     { label: 'Overdue', size: figures.overdue, color: palette.red },
     { label: 'To come', size: figures.toCome, color: palette.grey },
   ];

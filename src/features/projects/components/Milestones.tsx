@@ -8,13 +8,13 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
 import { Tile } from '@/components/ui/Tile';
-import { findBundle } from '@/domain/ledger/bundles';
-import type { Bundle, Ledger, Milestone } from '@/domain/ledger/types';
+import type { Bundle, Milestone } from '@/domain/ledger/types';
 import { accountsOf } from '@/domain/payments/account';
 import { deleteMilestone, moveMilestone, tickMilestone } from '@/domain/projects/milestones';
 import { facts } from '@/domain/text/phrases';
 import { useRun } from '@/flows/useRun';
 import { editMilestone } from './MilestoneSheet';
+import { reportProgress } from './ProgressSheet';
 
 export function Milestones({ bundle }: { bundle: Bundle }): ReactNode {
   return (
@@ -56,8 +56,6 @@ function MilestoneRow({
   const { title, date, paymentDueId = '', doneAt } = milestone;
   const due = accountsOf(bundle).byId.get(paymentDueId)?.due;
 
-  const ticked = (ledger: Ledger): string =>
-    `${doneAt ? 'Not done' : 'Done'}. Progress is ${findBundle(ledger, milestone.projectId)?.project.progress}%.`;
   const actions: (Option<() => unknown> | false)[] = [
     { label: 'Edit', icon: 'edit', value: () => editMilestone(bundle, milestone) },
     position > 0 && {
@@ -85,7 +83,9 @@ function MilestoneRow({
       detail={facts(date && days.short(date), due && money.format(due.amount))}
       lines={2}
       isOn={doneAt !== undefined}
-      onPress={() => run(tickMilestone(milestone, !doneAt), ticked)}
+      onPress={() =>
+        run(tickMilestone(milestone, !doneAt), (ledger) => reportProgress(bundle.project, ledger))
+      }
       action={
         <IconButton
           isBare

@@ -37,6 +37,7 @@ export function ProgressPlot({ bundle }: { bundle: Bundle }): ReactNode {
       </Inline>
       <Inline
         gap={0}
+        accessible
         role="img"
         aria-label={`Progress over time: ${steps || `${bundle.project.progress}% throughout`}`}
       >

@@ -7,11 +7,17 @@ import { Chip, Chips } from '@/components/ui/Chip';
 import { Inline } from '@/components/ui/layout';
 import { ProgressSlider, stepProgress } from '@/components/ui/ProgressSlider';
 import { Text } from '@/components/ui/Text';
-import type { Project } from '@/domain/ledger/types';
+import { findBundle } from '@/domain/ledger/bundles';
+import type { Ledger, Project } from '@/domain/ledger/types';
 import { changeProject } from '@/domain/projects/commands';
 import { useSaver } from '@/flows/useRun';
 
 const STEP = 10;
+
+export function reportProgress(before: Project, ledger: Ledger): string {
+  const { progress, status } = findBundle(ledger, before.id)?.project ?? before;
+  return `Progress is ${progress}%${status === before.status ? '' : '. Now Completed.'}`;
+}
 
 export function updateProgress(project: Project): Promise<void> {
   return openSheet<void>((close) => <ProgressSheet project={project} close={close} />);
@@ -24,7 +30,7 @@ function ProgressSheet({ project, close }: { project: Project; close(): void }):
   const submit = (): Promise<void> =>
     save(
       changeProject(project.id, { progress }, { progress: getValues('note') }),
-      `Progress is ${progress}%`,
+      (ledger) => reportProgress(project, ledger),
       close,
     );
 

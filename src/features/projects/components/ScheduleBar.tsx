@@ -39,6 +39,7 @@ export function ScheduleBar({ project }: { project: Project }): ReactNode {
         </Caption>
       )}
       <View
+        accessible
         role="progressbar"
         aria-label="Progress"
         aria-valuenow={progress}

@@ -14,12 +14,16 @@ import { Missing } from '@/flows/Missing';
 import { useEditor } from '@/flows/useEditor';
 import { useGo } from '@/flows/useGo';
 import { useShownLedger } from '@/flows/useShownLedger';
-import type { ScreenProps } from '@/navigation/routes';
+import type { ScreenProps, StackRoutes } from '@/navigation/routes';
 import { useStore } from '@/store/hooks';
 import { ProjectFormFields } from '../components/ProjectFormFields';
 import { projectFieldsOf, useProjectForm } from '../hooks/useProjectForm';
 
 export function ProjectEditorScreen({ route: { params = {} } }: ScreenProps<'ProjectEditor'>): ReactNode {
+  return <ProjectEditor key={params.projectId} params={params} />;
+}
+
+function ProjectEditor({ params }: { params: NonNullable<StackRoutes['ProjectEditor']> }): ReactNode {
   const go = useGo();
   const ledger = useShownLedger();
   const { money, today } = useFormats();
@@ -30,7 +34,7 @@ export function ProjectEditorScreen({ route: { params = {} } }: ScreenProps<'Pro
   const form = useProjectForm(
     project ??
       (original
-        ? copyFields(original.project, today)
+        ? copyFields(original, today)
         : { client: params.client, reminderOffsetsDays: ledger.settings.defaultOffsets }),
   );
   const { isDirty } = useFormState({ control: form.control });
@@ -47,10 +51,7 @@ export function ProjectEditorScreen({ route: { params = {} } }: ScreenProps<'Pro
 
   function followStart(startDate: Day): void {
     if (original && startDate)
-      form.setValue(
-        'deadline',
-        copyFields(original.project, startDate).deadline ?? form.getValues('deadline'),
-      );
+      form.setValue('deadline', copyFields(original, startDate).deadline ?? form.getValues('deadline'));
     void form.trigger('deadline');
   }
 

@@ -13,7 +13,7 @@ import { LIMITS } from '@/domain/ledger/limits';
 import { PROJECT_STATUSES } from '@/domain/ledger/types';
 import { STATUS_NAMES } from '@/domain/ledger/words';
 import { openProjectCount } from '@/domain/projects/freeLimit';
-import { filterProjects } from '@/domain/projects/projectList';
+import { filterProjects, sortProjects } from '@/domain/projects/projectList';
 import { NoProjects } from '@/flows/NoProjects';
 import { useGo } from '@/flows/useGo';
 import { useShownLedger } from '@/flows/useShownLedger';
@@ -33,7 +33,11 @@ export function ProjectsScreen({ route: { params = {} } }: ScreenProps<'Projects
   const { today } = useFormats();
   const [query = '', setQuery] = useTabSearch();
   const { sorted, sortName, chooseSort } = useProjectSort(ledger);
-  const { bundles, counts } = filterProjects(sorted, { ...params, query }, today);
+  const { bundles, counts } = filterProjects(
+    params.deadlines ? sortProjects(ledger, 'deadline', false) : sorted,
+    { ...params, query },
+    today,
+  );
   const openCount = openProjectCount(ledger);
 
   function clearFilters(): void {
@@ -59,7 +63,7 @@ export function ProjectsScreen({ route: { params = {} } }: ScreenProps<'Projects
       actions={
         <>
           <IconButton icon="clients" label="Clients" onPress={() => go.to('Clients')} />
-          <IconButton icon="sort" label={`Sort: ${sortName}`} onPress={chooseSort} />
+          {!params.deadlines && <IconButton icon="sort" label={`Sort: ${sortName}`} onPress={chooseSort} />}
         </>
       }
     >

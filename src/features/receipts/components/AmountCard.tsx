@@ -41,6 +41,11 @@ export function AmountCard({
   const after = preview && values.dueIds.length === 1 ? findAccount(preview, values.dueIds[0]) : undefined;
   const excess = after ? after.credit - (accounts[0]?.credit ?? 0) : 0;
 
+  function set(text: string): void {
+    form.setValue('isAmountSet', true);
+    onChange(text);
+  }
+
   function leave(): void {
     setFocused(false);
     if (cash > 0) onChange(money.format(cash));
@@ -65,7 +70,7 @@ export function AmountCard({
           label="Amount received"
           placeholder={money.format(0)}
           value={value}
-          onChangeText={onChange}
+          onChangeText={set}
           onFocus={() => setFocused(true)}
           onBlur={leave}
           aria-invalid={error !== undefined}
@@ -79,10 +84,13 @@ export function AmountCard({
             <Chip
               isOnCard
               label={isCramped ? 'Full' : `Full ${money.format(full)}`}
-              onPress={() => onChange(money.format(full))}
+              onPress={() => {
+                onChange(money.format(full));
+                form.setValue('isAmountSet', false);
+              }}
             />
             {full > 1 && (
-              <Chip isOnCard label="Half" onPress={() => onChange(money.format(Math.floor(full / 2)))} />
+              <Chip isOnCard label="Half" onPress={() => set(money.format(Math.floor(full / 2)))} />
             )}
           </Chips>
         )}

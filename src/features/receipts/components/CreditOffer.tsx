@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { amountText } from '@/components/form/fieldRules';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { useFormats } from '@/components/ui/formats';
@@ -10,7 +9,7 @@ import type { ReceiptForm } from '../hooks/useReceiptForm';
 
 /** Offers the client's credit for the oldest chosen due. If that leaves nothing to pay, the editor closes. */
 export function CreditOffer({
-  receipt: { form, base, accounts, cash, full },
+  receipt: { values, base, accounts, cash, full },
   save,
 }: {
   receipt: ReceiptForm;
@@ -21,17 +20,14 @@ export function CreditOffer({
   const { money } = useFormats();
   const account = accounts.find(({ balance }) => balance > 0);
   const credit = account ? clientCredit(base, account.project) : 0;
-  if (!account || credit === 0) return null;
+  // Cash that the owner has typed comes first, and credit covers only what it leaves open.
+  const used = Math.min(credit, account?.balance ?? 0, values.isAmountSet ? full - cash : full);
+  if (!account || used <= 0) return null;
 
-  const used = Math.min(credit, account.balance);
-  const command = applyClientCredit(account.due.id);
+  const command = applyClientCredit(account.due.id, used);
   const report = { text: `Used ${money.format(used)} of credit`, isSettled: used === account.balance };
-
-  async function apply(): Promise<void> {
-    if (report.isSettled && accounts.length === 1) return save(command, report, go.back);
-    if ((await run(command, report)) && cash === full)
-      form.resetField('amount', { defaultValue: amountText(full - used, money) });
-  }
+  const apply = (): Promise<unknown> =>
+    report.isSettled && accounts.length === 1 ? save(command, report, go.back) : run(command, report);
 
   return (
     <Banner

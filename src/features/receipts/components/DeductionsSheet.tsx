@@ -13,6 +13,7 @@ import { Columns } from '@/components/ui/layout';
 import { Row } from '@/components/ui/Row';
 import { Segments } from '@/components/ui/Segments';
 import { sumOf, type Minor } from '@/domain/money/amount';
+import type { MoneyFormat } from '@/domain/money/moneyFormat';
 import { parsePercent } from '@/domain/money/percent';
 import { percentOf } from '@/domain/money/shares';
 import type { ReceiptForm } from '../hooks/useReceiptForm';
@@ -26,6 +27,23 @@ const UNITS = [
   { value: false, label: 'Amount' },
   { value: true, label: '% of the due' },
 ];
+
+const KINDS = [
+  { name: 'withheld', label: 'Tax withheld' },
+  { name: 'fee', label: 'Fee' },
+] as const;
+
+function fieldsFor(
+  { withheld, fee }: Deductions,
+  money: MoneyFormat,
+): Record<`${keyof Deductions}${'' | 'Percent'}`, string> {
+  return {
+    withheld: amountText(withheld, money),
+    fee: amountText(fee, money),
+    withheldPercent: '',
+    feePercent: '',
+  };
+}
 
 export function editDeductions(receipt: ReceiptForm): Promise<Deductions | undefined> {
   return openSheet((close) => <DeductionsSheet receipt={receipt} close={close} />);
@@ -41,28 +59,29 @@ function DeductionsSheet({
   const { money } = useFormats();
   const { withheld, fee } = values;
   const [isPercent, setPercent] = useState(false);
-  const rule = isPercent ? percentRule({ isOptional: true }) : amountRule(money, { isOptional: true });
+  const amount = amountRule(money, { isOptional: true, mayBeZero: true });
+  const percent = percentRule({ isOptional: true });
   const { control, handleSubmit, reset } = useForm({
-    resolver: yupResolver(object({ withheld: rule, fee: rule })),
-    defaultValues: { withheld: amountText(withheld, money), fee: amountText(fee, money) },
+    resolver: yupResolver(
+      object({ withheld: amount, fee: amount, withheldPercent: percent, feePercent: percent }),
+    ),
+    defaultValues: fieldsFor(values, money),
   });
   const typed = useWatch({ control });
 
   const billed = sumOf(accounts, ({ due }) => due.amount);
   const shortfall = cash > 0 ? full - cash : 0;
-  const read = (text = ''): Minor =>
-    isPercent ? percentOf(billed, parsePercent(text) ?? 0) : amountIn(text, money);
-  const entered = { withheld: read(typed.withheld), fee: read(typed.fee) };
-  const Field = isPercent ? TextField : AmountField;
-  const unit = isPercent ? ' (%)' : '';
+  const read = (amountField = '', percentField = ''): Minor =>
+    percentField ? percentOf(billed, parsePercent(percentField) ?? 0) : amountIn(amountField, money);
+  const entered = {
+    withheld: read(typed.withheld, typed.withheldPercent),
+    fee: read(typed.fee, typed.feePercent),
+  };
 
+  // What was entered in one unit stays in force in the other, so tax can be a percentage and a fee an amount.
   function switchUnit(next: boolean): void {
     setPercent(next);
-    reset(
-      next
-        ? { withheld: '', fee: '' }
-        : { withheld: amountText(entered.withheld, money), fee: amountText(entered.fee, money) },
-    );
+    reset(fieldsFor(entered, money));
   }
 
   return (
@@ -90,8 +109,20 @@ function DeductionsSheet({
       )}
       {billed > 0 && <Segments label="Enter as" choices={UNITS} value={isPercent} onChange={switchUnit} />}
       <Columns>
-        <Field control={control} name="withheld" label={`Tax withheld${unit}`} inputMode="decimal" />
-        <Field control={control} name="fee" label={`Fee${unit}`} inputMode="decimal" />
+        {KINDS.map(({ name, label }) =>
+          isPercent ? (
+            <TextField
+              key={`${name}%`}
+              control={control}
+              name={`${name}Percent`}
+              label={`${label} (%)`}
+              placeholder={typed[name]}
+              inputMode="decimal"
+            />
+          ) : (
+            <AmountField key={name} control={control} name={name} label={label} />
+          ),
+        )}
       </Columns>
       {isPercent && (
         <Footnote>{`That is ${money.format(entered.withheld + entered.fee)} of ${money.format(billed)}.`}</Footnote>

@@ -59,11 +59,11 @@ interface ShareProps {
 
 function Share({ account, after, text, error, onType, onLeave, onRemove }: ShareProps): ReactNode {
   const palette = usePalette();
-  const { money, today } = useFormats();
+  const { money, days, today } = useFormats();
   const { inner, isCramped } = useRoom();
   const share = isCramped ? 0.7 : 0.34;
   const fontSize = useFittedSize(text, 'amount', share);
-  const { label } = account.due;
+  const { label, dueDate } = account.due;
   const outcome =
     after &&
     (after.credit > account.credit
@@ -79,6 +79,7 @@ function Share({ account, after, text, error, onType, onLeave, onRemove }: Share
           <Text type="strong" lines={2}>
             {label}
           </Text>
+          <Caption lines={1}>{facts(days.short(dueDate), account.project.name)}</Caption>
           <Caption>{facts(`${money.format(account.balance)} left`, outcome, cancelledMark(account))}</Caption>
         </Stack>
         <View style={[styles.box, { width: inner * share + 20, backgroundColor: palette.inset }]}>
@@ -100,6 +101,7 @@ function Share({ account, after, text, error, onType, onLeave, onRemove }: Share
 }
 
 export function LeftToPlace({ receipt: { form, unplaced } }: { receipt: ReceiptForm }): ReactNode {
+  const { isSubmitted } = useFormState({ control: form.control });
   return (
     <Inline role="status" spread wrap style={styles.left}>
       <Inline wrap>
@@ -107,6 +109,11 @@ export function LeftToPlace({ receipt: { form, unplaced } }: { receipt: ReceiptF
         <Amount value={Math.abs(unplaced)} tone={unplaced === 0 ? 'green' : 'red'} />
       </Inline>
       {unplaced !== 0 && <Link label="Spread again" onPress={() => form.setValue('shares', null, AS_EDIT)} />}
+      {isSubmitted && unplaced !== 0 && (
+        <View style={styles.above}>
+          <FieldError error="The shares must add up to the amount received" />
+        </View>
+      )}
     </Inline>
   );
 }

@@ -1,4 +1,5 @@
 import { yupResolver } from '@hookform/resolvers/yup';
+import { useEffect } from 'react';
 import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
 import { amountIn, amountText } from '@/components/form/fieldRules';
 import { useFormats } from '@/components/ui/formats';
@@ -26,7 +27,7 @@ export interface ReceiptForm {
   /** Below 0, the shares add up to more than arrived. */
   unplaced: Minor;
   input: PaymentInput;
-  /** Changes the dues or the deductions. An amount that paid in full follows along. */
+  /** Changes the dues or the deductions. Shares that the owner has set stay as they are. */
   changeTerms(change: Partial<Terms>): void;
 }
 
@@ -45,13 +46,9 @@ export function useReceiptForm(
   const { dueIds, withheld, fee, receivedOn, method, reference } = values;
 
   const base = payment ? ledgerWithout(ledger, payment.lead.id) : ledger;
-  const accountsFor = (ids: string[]): Account[] => ids.flatMap((id) => findAccount(base, id) ?? []);
-  const fullFor = (terms: Terms): Minor =>
-    Math.max(balanceOf(accountsFor(terms.dueIds)) - terms.withheld - terms.fee, 0);
-
-  const accounts = accountsFor(dueIds);
+  const accounts = dueIds.flatMap((id) => findAccount(base, id) ?? []);
   const cash = amountIn(values.amount, money);
-  const full = fullFor(values);
+  const full = Math.max(balanceOf(accounts) - withheld - fee, 0);
   const shares =
     dueIds.length < 2
       ? [cash]
@@ -61,13 +58,18 @@ export function useReceiptForm(
           accounts.map(({ balance }) => balance),
         ));
 
+  const following = values.isAmountSet || values.shares ? undefined : amountText(full, money);
+  useEffect(() => {
+    if (following !== undefined) form.resetField('amount', { defaultValue: following });
+  }, [following, form]);
+
   function changeTerms(change: Partial<Terms>): void {
     const next = { ...values, ...change };
-    const follows = !payment && cash === full && fullFor(next) > 0;
-    form.reset(
-      { ...next, shares: null, amount: follows ? amountText(fullFor(next), money) : values.amount },
-      { keepDefaultValues: true, keepIsSubmitted: true },
-    );
+    const kept =
+      values.shares && next.dueIds.length > 1
+        ? next.dueIds.map((id) => values.shares?.[dueIds.indexOf(id)] ?? '')
+        : null;
+    form.reset({ ...next, shares: kept }, { keepDefaultValues: true, keepIsSubmitted: true });
   }
 
   const input: PaymentInput = {

@@ -6,7 +6,6 @@ import { useFormats } from '@/components/ui/formats';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
-import { showFailure } from '@/components/ui/toasts';
 import type { Ledger } from '@/domain/ledger/types';
 import { sumOf } from '@/domain/money/amount';
 import { findAccount } from '@/domain/payments/account';
@@ -41,7 +40,13 @@ export function ReceiptEditorScreen({ route: { params = {} } }: ScreenProps<'Rec
       </Screen>
     );
   return (
-    <ReceiptEditor ledger={ledger} payment={payment} dueId={params.dueId} projectId={params.projectId} />
+    <ReceiptEditor
+      key={params.receiptId ?? params.dueId}
+      ledger={ledger}
+      payment={payment}
+      dueId={params.dueId}
+      projectId={params.projectId}
+    />
   );
 }
 
@@ -69,18 +74,16 @@ function ReceiptEditor({ ledger, payment, dueId, projectId }: ReceiptEditorProps
         ? `${money.format(left)} left`
         : credit > 0
           ? `${money.format(credit)} is credit`
-          : 'Nothing left to pay';
+          : paid.length > 1
+            ? `${paid.length} dues are paid`
+            : `${paid[0]?.due.label} is paid`;
     return {
       text: `${payment ? 'Saved' : 'Recorded'} ${money.format(cash)}. ${outcome}.`,
       isSettled: left === 0,
     };
   }
 
-  const submit = form.handleSubmit(() =>
-    unplaced === 0
-      ? save(savePayment(input), report, go.back)
-      : showFailure(`The shares must add up to ${money.format(cash)}`),
-  );
+  const submit = form.handleSubmit(() => unplaced === 0 && save(savePayment(input), report, go.back));
 
   return (
     <Screen

@@ -15,7 +15,7 @@ export function ProCard({ onOpen }: { onOpen(): void }): ReactNode {
   return (
     <Card isLead ground={palette.bar}>
       <Inline wrap gap={12} style={{ rowGap: 12 }}>
-        <Stack gap={2} style={{ flexGrow: 1, flexShrink: 1, flexBasis: 140 * textScale }}>
+        <Stack gap={2} style={{ flexGrow: 1, maxWidth: '100%', flexBasis: 140 * textScale }}>
           <Text type="figure" color={palette.onBar}>
             Paidmark Pro
           </Text>
