@@ -5,7 +5,8 @@ import type { Consent } from '@/domain/ledger/questions';
 import type { Ledger } from '@/domain/ledger/types';
 import type { Minor } from '@/domain/money/amount';
 import { saveDue } from '@/domain/payments/dues';
-import { savePayment, type PaymentInput } from '@/domain/payments/receipts';
+import type { PaymentInput } from '@/domain/payments/receiptRules';
+import { savePayment } from '@/domain/payments/receipts';
 import { createProject } from '@/domain/projects/commands';
 import type { ProjectFields } from '@/domain/projects/projectRules';
 

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { MoneyFormat } from '@/domain/money/moneyFormat';
 import { standingOf, type Account } from '@/domain/payments/account';
-import { facts } from '@/domain/text/phrases';
+import { capitalise, facts } from '@/domain/text/phrases';
 import { usePalette } from '@/theme/usePalette';
 import { useRoom } from '@/theme/useRoom';
 import { ClientTile } from './ClientTile';
@@ -71,7 +71,12 @@ export function DueRow({ account, isInProject, onOpen, onRecord }: DueRowProps):
   const progress =
     whatArrived(account, money) ||
     (isPartSettled ? `${money.format(due.amount - balance)} settled` : 'Nothing received');
-  const partPaid = !isInProject && isPartSettled && progress;
+  const remarks = facts(
+    standing === 'overdue' && days.countdown(due.dueDate),
+    !isInProject && isPartSettled && progress,
+    balance === 0 && account.movedIn > 0 && `${money.format(account.movedIn)} from credit`,
+    cancelledMark(account),
+  );
 
   return (
     <View style={{ backgroundColor: palette.card }}>
@@ -89,7 +94,7 @@ export function DueRow({ account, isInProject, onOpen, onRecord }: DueRowProps):
                 <Caption lines={1}>{whoseDue(account)}</Caption>
               )}
             </TwoSides>
-            {isNarrow && partPaid && <Caption>{partPaid}</Caption>}
+            {isNarrow && remarks ? <Caption>{capitalise(remarks)}</Caption> : null}
           </Stack>
         </Inline>
         <Inline
@@ -100,15 +105,7 @@ export function DueRow({ account, isInProject, onOpen, onRecord }: DueRowProps):
           }
         >
           <Badge {...STANDING_LOOKS[standing]} />
-          <Caption>
-            {facts(
-              days.short(due.dueDate),
-              standing === 'overdue' && days.countdown(due.dueDate),
-              !isNarrow && partPaid,
-              balance === 0 && account.movedIn > 0 && `${money.format(account.movedIn)} from credit`,
-              cancelledMark(account),
-            )}
-          </Caption>
+          <Caption>{facts(days.short(due.dueDate), !isNarrow && remarks)}</Caption>
         </Inline>
       </Touch>
       {balance > 0 && (

@@ -15,6 +15,7 @@ const SYMBOLS = { add: 'add', pro: 'crown', refresh: 'refresh' } as const;
 interface PartProps {
   view: WidgetView;
   isSmall: boolean;
+  width: number;
 }
 
 /** The home-screen widget as the app draws it, from the same view that the real ones get. */
@@ -50,7 +51,7 @@ export function WidgetPreview({ view, size }: { view: WidgetView; size: WidgetSi
       ) : isSmall ? (
         <Stack fill gap={0} style={styles.padded}>
           <Lead {...part} width={width - 24} />
-          <Rows {...part} />
+          <Rows {...part} width={width - 24} />
         </Stack>
       ) : (
         <Inline fill gap={12} style={styles.halves}>
@@ -58,7 +59,7 @@ export function WidgetPreview({ view, size }: { view: WidgetView; size: WidgetSi
             <Lead {...part} width={width / 2 - 34} />
           </Stack>
           <Stack fill gap={2} style={styles.rowsHalf}>
-            <Rows {...part} />
+            <Rows {...part} width={width / 2 - 34} />
           </Stack>
         </Inline>
       )}
@@ -78,7 +79,7 @@ function Words({ size = 12, ...text }: TextProps & { size?: number }): ReactNode
   );
 }
 
-function Lead({ view, isSmall, width }: PartProps & { width: number }): ReactNode {
+function Lead({ view, isSmall, width }: PartProps): ReactNode {
   const palette = usePalette();
   return (
     <Stack fill gap={2} align="flex-start">
@@ -105,7 +106,7 @@ function Lead({ view, isSmall, width }: PartProps & { width: number }): ReactNod
   );
 }
 
-function Rows({ view, isSmall }: PartProps): ReactNode {
+function Rows({ view, isSmall, width }: PartProps): ReactNode {
   const palette = usePalette();
   const color = isSmall ? palette.onLead : undefined;
   return (
@@ -119,6 +120,7 @@ function Rows({ view, isSmall }: PartProps): ReactNode {
           <Words
             color={color}
             tone={mark === 'soon' ? 'amber' : mark === 'late' ? 'red' : undefined}
+            size={sizeToFit(detail, 12, width * 0.7)}
             style={styles.whole}
           >
             {detail}

@@ -1,6 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { confirm } from '@/components/sheets/confirm';
+import { confirmDiscard } from '@/components/sheets/confirm';
 import { hideToast } from '@/components/ui/toasts';
 import { useSaver, type Saver } from './useRun';
 
@@ -13,15 +13,7 @@ export function useEditor(hasChanges: boolean): Saver['save'] {
   useEffect(hideToast, []);
 
   usePreventRemove(hasChanges, async ({ data }) => {
-    const mayLeave =
-      isSaved() ||
-      (await confirm({
-        title: 'Discard your changes?',
-        detail: 'What you entered here has not been saved.',
-        yes: 'Discard',
-        no: 'Keep editing',
-        isDestructive: true,
-      }));
+    const mayLeave = isSaved() || (await confirmDiscard());
     if (mayLeave) navigation.dispatch(data.action);
   });
   return save;

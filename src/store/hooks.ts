@@ -1,6 +1,5 @@
 import { createContext, use } from 'react';
 import { useStore as useSlice } from 'zustand';
-import type { Ledger } from '@/domain/ledger/types';
 import type { State } from './state';
 import type { Store } from './store';
 
@@ -14,10 +13,6 @@ export function useStore(): Store {
 
 export function useStored<Slice>(select: (state: State) => Slice): Slice {
   return useSlice(useStore().state, select);
-}
-
-export function useLedger(): Ledger {
-  return useStored((state) => state.ledger);
 }
 
 export function useIsPro(): boolean {

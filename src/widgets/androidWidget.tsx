@@ -19,6 +19,7 @@ interface Scene {
   view: WidgetView;
   colours: WidgetColours;
   isSmall: boolean;
+  /** Of a line of text. */
   width: number;
   /** Below 1 where the launcher's cell is too short for the text at its full size. */
   scale: number;
@@ -37,7 +38,13 @@ export function androidWidget(
 ): WidgetRepresentation {
   const scale = Math.min(Math.max((height - PADDING) / (view.notice ? 146 : 130), 0.7), 1);
   const draw = (colours: WidgetColours): ReactElement =>
-    (view.symbol ? message : figures)({ view, colours, isSmall: size === 'small', width, scale });
+    (view.symbol ? message : figures)({
+      view,
+      colours,
+      isSmall: size === 'small',
+      width: Math.max((size === 'small' ? width : width / 2 - 8) - PADDING, 80),
+      scale,
+    });
   return { light: draw(WIDGET_COLOURS.light), dark: draw(WIDGET_COLOURS.dark) };
 }
 
@@ -129,7 +136,7 @@ function figures(scene: Scene): ReactElement {
 
 function lead({ view, colours, isSmall, width, scale }: Scene): ReactElement[] {
   const fontSize = view.isAmount
-    ? Math.floor(sizeToFit(view.headline, 23 * scale, Math.max((isSmall ? width : width / 2 - 8) - 24, 80)))
+    ? Math.floor(sizeToFit(view.headline, 23 * scale, width))
     : Math.floor(17 * scale);
   const headline = (
     <TextWidget
@@ -162,14 +169,14 @@ function pill({ view, colours, scale }: Scene): ReactElement[] {
   ];
 }
 
-function rows({ view, colours, isSmall, scale }: Scene): ReactElement[] {
+function rows({ view, colours, isSmall, width, scale }: Scene): ReactElement[] {
   const ink = isSmall ? colours.onLead : colours.text;
   const marks = { none: ink, key: ink, soon: colours.amber, late: colours.red };
   return view.rows.map(({ text, detail, mark }, at) => (
     <FlexWidget key={at} style={{ ...ACROSS, width: 'match_parent' }}>
       {mark === 'key' ? icon('key', isSmall ? ink : colours.star, 12, 5) : null}
       <FlexWidget style={{ flex: 1, width: 0, marginRight: 6 }}>{line(text, ink, scale)}</FlexWidget>
-      {line(detail, isSmall ? ink : marks[mark], scale)}
+      {line(detail, isSmall ? ink : marks[mark], sizeToFit(detail, 12 * scale, width * 0.7) / 12)}
     </FlexWidget>
   ));
 }

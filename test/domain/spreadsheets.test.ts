@@ -10,7 +10,7 @@ import { exportSheet } from '@/domain/spreadsheets/exportSheets';
 import { importDues } from '@/domain/spreadsheets/importDues';
 import { planImport } from '@/domain/spreadsheets/importPlan';
 import { decideReading, NO_ANSWERS } from '@/domain/spreadsheets/reading';
-import { readTable } from '@/domain/spreadsheets/table';
+import { readTable, SHEET_LIMITS } from '@/domain/spreadsheets/table';
 import { Books, moneyIn, TODAY } from '../support/books';
 
 function bringIn(
@@ -346,4 +346,12 @@ describe('files from other tools', () => {
       /Row 3 starts a second table/,
     );
   });
+});
+
+test('a file at the limit of rows is read, and one row more is refused', () => {
+  const rows = (count) => readTable(`Client,Amount,Due date\n${'A,1,2027-01-20\n'.repeat(count)}`);
+  expect([rows(SHEET_LIMITS.rows).ok, rows(SHEET_LIMITS.rows + 1).flaw]).toEqual([
+    true,
+    expect.stringMatching(/more than 50000 rows/),
+  ]);
 });

@@ -215,14 +215,16 @@ test('typed amounts and shares stay when tax, a fee or credit is added', async (
   await expect(app.get('group', 'Money')).toContainText('Balance$0.00');
 });
 
-test('a double click on "Record receipt" saves nothing, and a tap beside a sheet closes it', async ({
+test('a double click on "Record receipt" saves nothing, and a tap beside a sheet asks before it closes', async ({
   app,
   page,
 }) => {
   await onSite(app, siteWith(100_000));
   await app.button('Record receipt').dblclick({ delay: 150 });
   await app.tap('Tax withheld or fee');
+  await app.fill({ Fee: '25' });
   await page.mouse.click(200, 20);
+  await app.tap('Discard');
   await expect(app.sheet).toBeHidden();
   expect((await app.stored()).ledger.bundles[0].receipts).toEqual([]);
 });

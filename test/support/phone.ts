@@ -4,7 +4,7 @@ import { createStore } from '@/store/store';
 import { createMemoryRepo } from './memoryRepo';
 import { createRecordingNotifier } from './recordingNotifier';
 
-export function createMemoryVault() {
+function createMemoryVault() {
   const files = new Map();
   return {
     files,

@@ -18,7 +18,7 @@ export function DayShortcuts({
     day: plusDays(today, count),
   }));
   return (
-    <Chips label="Date shortcuts" isChoice>
+    <Chips label="Date shortcuts" isChoice scrolls>
       {(deadline ? [...shortcuts, { label: 'Deadline', day: deadline }] : shortcuts).map(({ label, day }) => (
         <Chip key={label} role="radio" label={label} isOn={day === value} onPress={() => onChange(day)} />
       ))}

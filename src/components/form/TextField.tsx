@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useController, type Control, type FieldValues, type Path } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { useRoom } from '@/theme/useRoom';
+import { noteTyping } from '../sheets/sheetStack';
 import { useFittedSize } from '../ui/Amount';
 import { useFormats } from '../ui/formats';
 import { Input, type InputProps } from '../ui/Input';
@@ -55,6 +56,7 @@ export function TextField<Values extends FieldValues>({
         label={label}
         value={value}
         onChangeText={onChange}
+        onChange={noteTyping}
         onFocus={() => setFocused(true)}
         onBlur={leave}
         aria-invalid={error !== undefined}

@@ -5,8 +5,14 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN, MARGIN } from '@/theme/shape';
 import { usePalette } from '@/theme/usePalette';
 import { Dormant } from '../ui/Dormant';
+import { confirmDiscard } from './confirm';
 import { onDismissKey } from './sheetKeys';
-import { useSheetStack } from './sheetStack';
+import { useSheetStack, type OpenSheet } from './sheetStack';
+
+/** A tap beside a sheet can be a slip, so it asks before it loses typed text. */
+async function leave(sheet: OpenSheet): Promise<void> {
+  if (!sheet.hasTyping || (await confirmDiscard())) sheet.dismiss();
+}
 
 /** Draws sheets over the app. They are not native modals, which on iOS cannot overlap a picker or each other. */
 export function SheetHost({ children }: { children: ReactNode }): ReactNode {
@@ -14,7 +20,7 @@ export function SheetHost({ children }: { children: ReactNode }): ReactNode {
   const insets = useSafeAreaInsets();
   const sheets = useSheetStack();
   const top = sheets.at(-1);
-  useEffect(() => top && onDismissKey(top.dismiss), [top]);
+  useEffect(() => top && onDismissKey(() => leave(top)), [top]);
 
   return (
     <>
@@ -23,7 +29,12 @@ export function SheetHost({ children }: { children: ReactNode }): ReactNode {
         <View key={sheet.key} style={StyleSheet.absoluteFill}>
           <Dormant when={sheet !== top}>
             <KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor: palette.scrim }}>
-              <Pressable aria-hidden tabIndex={-1} onPress={sheet.dismiss} style={StyleSheet.absoluteFill} />
+              <Pressable
+                aria-hidden
+                tabIndex={-1}
+                onPress={() => leave(sheet)}
+                style={StyleSheet.absoluteFill}
+              />
               <View style={[styles.stage, { paddingTop: insets.top + 2 * MARGIN }]}>{sheet.content}</View>
             </KeyboardAvoidingView>
           </Dormant>

@@ -30,3 +30,13 @@ export function confirm({ yes, no, isDestructive, ...message }: Confirmation): P
 export function explain(message: Message): Promise<void> {
   return openSheet<void>((close) => <Sheet {...message} close={close} />);
 }
+
+export function confirmDiscard(): Promise<boolean | undefined> {
+  return confirm({
+    title: 'Discard your changes?',
+    detail: 'What you entered here has not been saved.',
+    yes: 'Discard',
+    no: 'Keep editing',
+    isDestructive: true,
+  });
+}

@@ -10,6 +10,7 @@ export interface OpenSheet {
   key: number;
   content: ReactNode;
   dismiss(): void;
+  hasTyping?: boolean;
 }
 
 export const useSheetStack = create<readonly OpenSheet[]>(() => []);
@@ -39,4 +40,11 @@ export function openSheet<Answer>(
 
 export function dismissSheets(): void {
   useSheetStack.getState().forEach((sheet) => sheet.dismiss());
+}
+
+/** Only the top sheet can be typed in. If none is open, this does nothing. */
+export function noteTyping(): void {
+  const top = useSheetStack.getState().at(-1);
+  if (top && !top.hasTyping)
+    useSheetStack.setState((sheets) => [...sheets.slice(0, -1), { ...top, hasTyping: true }], true);
 }

@@ -32,6 +32,6 @@ export function Segments<Value>({ label, choices, value, onChange }: ChoiceProps
 
 const styles = StyleSheet.create({
   track: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: RADIUS.tile, paddingHorizontal: 4 },
-  target: { flexGrow: 1, paddingVertical: 4, minWidth: '20%' },
-  segment: { alignItems: 'center', paddingVertical: 9, paddingHorizontal: 6, borderRadius: RADIUS.tile - 3 },
+  target: { flexGrow: 1, paddingVertical: 4 },
+  segment: { alignItems: 'center', paddingVertical: 9, paddingHorizontal: 4, borderRadius: RADIUS.tile - 3 },
 });

@@ -52,7 +52,7 @@ export function receivedThisYear({ bundles }: Client, today: Day): Minor {
 }
 
 /** For each due that was paid off, the days from its due date to its last receipt. Early counts as 0. */
-export function daysLate({ bundles }: Client): number[] {
+function daysLate({ bundles }: Client): number[] {
   return bundles.flatMap((bundle) =>
     accountsOf(bundle).all.flatMap(({ due, balance, writtenOff, waived }) => {
       const paidOn = recordsOf(bundle, due)

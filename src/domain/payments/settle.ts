@@ -5,7 +5,7 @@ import { compare, withoutRecord, withRecord } from '../lists';
 import type { Minor } from '../money/amount';
 import type { Draft } from './Draft';
 
-export function isForgiven({ kind }: Deduction): boolean {
+function isForgiven({ kind }: Deduction): boolean {
   return kind === 'write_off' || kind === 'waived';
 }
 

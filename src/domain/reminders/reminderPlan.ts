@@ -10,7 +10,7 @@ import { hasLiveDeadline } from '../summary/dashboard';
 const REMINDER_HOUR = 9;
 
 /** iOS keeps 64 pending notifications and drops the rest without a word. */
-export const MOST_PENDING = 60;
+const MOST_PENDING = 60;
 
 /** A reason to notify on a day. An overdue alert has a due, and an offset of −1. */
 interface Cause {

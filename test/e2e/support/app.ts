@@ -13,7 +13,7 @@ export const books = () => new Scribe(TODAY);
 const FROM_PAPER = 'Animated: `useNativeDriver` is not supported';
 
 /** Drives the app as an owner would, by roles and names, and counts the taps. */
-export class App {
+class App {
   taps = 0;
   complaints = [];
 

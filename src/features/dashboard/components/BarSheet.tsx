@@ -41,7 +41,7 @@ export function FlowRows({ bar, gathersOverdue, onOpen }: FlowRowsProps): ReactN
             key={flow}
             leading={<Tile icon={icon} tone={tone} />}
             title={capitalise(flow)}
-            value={<Amount value={bar[flow]} share={0.42} tone={bar[flow] > 0 ? undefined : 'grey'} />}
+            value={<Amount value={bar[flow]} share={0.36} tone={bar[flow] > 0 ? undefined : 'grey'} />}
             onPress={bar[flow] > 0 ? () => onOpen({ segment, ...period }) : undefined}
           />
         );

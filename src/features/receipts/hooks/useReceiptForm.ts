@@ -9,7 +9,8 @@ import { findAccount, type Account } from '@/domain/payments/account';
 import { balanceOf } from '@/domain/payments/dueList';
 import { spreadCash } from '@/domain/payments/lumpSum';
 import type { Payment } from '@/domain/payments/payment';
-import { ledgerWithout, type PaymentInput } from '@/domain/payments/receipts';
+import type { PaymentInput } from '@/domain/payments/receiptRules';
+import { ledgerWithout } from '@/domain/payments/receipts';
 import { receiptSchema, valuesForNew, valuesOf, type ReceiptValues } from '../receiptValues';
 
 type Terms = Pick<ReceiptValues, 'dueIds' | 'newDueProjectId' | 'newDueLabel' | 'withheld' | 'fee'>;

@@ -26,7 +26,7 @@ export function ProScreen(): ReactNode {
       <Card isLead ground={palette.lead} style={{ paddingVertical: 26 }}>
         <Icon name="crown" size={44} color={palette.onLead} />
         <Text type="headline" color={palette.onLead}>
-          {isPro ? 'Pro is yours' : 'Pay once. Keep it for good.'}
+          {isPro ? 'Pro is yours' : 'Pay once.\nKeep it for good.'}
         </Text>
         <Text color={palette.onLead}>
           No subscription and no account. Pro belongs to your store account, so it follows you to your next

@@ -15,7 +15,7 @@ export interface AnsweringProps {
   onChange(answers: Answers): void;
 }
 
-export function headingOf({ headings }: Table, column: number): string {
+function headingOf({ headings }: Table, column: number): string {
   return headings[column] || `Column ${column + 1}`;
 }
 
