@@ -105,7 +105,7 @@ describe('a lump sum', () => {
   test('is spread oldest first, shows as one row, and is deleted as one', () => {
     const books = payLump(withDues(300_000, 500_000, 200_000), { cash: 950_000 });
     expect(balances(books)).toEqual([0, 0, 50_000]);
-    expect(selectReceipts(books.ledger, {}).rows.map(({ payment }) => payment.amount)).toEqual([950_000]);
+    expect(selectReceipts(books.ledger, {}).rows.map(({ amount }) => amount)).toEqual([950_000]);
     expect(balances(books.run(deletePayment(firstReceipt(books)), { deletion: true }))).toEqual([
       300_000, 500_000, 200_000,
     ]);

@@ -38,7 +38,7 @@ export const sharesOf = memoiseOn((bundle: Bundle): readonly PaymentShare[] => {
 });
 
 /** `shares` is never empty. */
-export function paymentOf(shares: readonly PaymentShare[]): Payment {
+function paymentOf(shares: readonly PaymentShare[]): Payment {
   return {
     lead: (shares[0] as PaymentShare).receipt,
     shares,

@@ -1,15 +1,16 @@
 import type { Day } from '../days/day';
 import { isWithin } from '../days/period';
-import type { Bundle, Ledger, Refund } from '../ledger/types';
+import type { Ledger, Method } from '../ledger/types';
 import { memoiseOn } from '../memoise';
-import type { Minor } from '../money/amount';
+import { sumOf, type Minor } from '../money/amount';
 import { matcherFor, searchText } from '../text/searchText';
 import { accountsOf, type Account } from './account';
-import { paymentOf, sharesOf, type Payment, type PaymentShare } from './payment';
+import { sharesOf, type PaymentShare } from './payment';
 import { bundlesMatching, dueSearchText, type PaymentFilter } from './paymentFilter';
 
-export type CashRow = { day: Day; account: Account } & (
-  { kind: 'payment'; payment: Payment } | { kind: 'refund'; refund: Refund }
+/** A payment or a refund. `id` is that of its first receipt, or of the refund. */
+export type CashRow = { id: string; day: Day; account: Account; amount: Minor } & (
+  { kind: 'payment'; method: Method; lumpSum?: readonly PaymentShare[] } | { kind: 'refund' }
 );
 
 export interface ReceiptList {
@@ -26,15 +27,17 @@ const shareSearchText = memoiseOn(({ account, receipt }: PaymentShare) =>
   receipt.reference ? `${dueSearchText(account)} ${searchText(receipt.reference)}` : dueSearchText(account),
 );
 
-const paymentRows = memoiseOn((bundle: Bundle) =>
-  sharesOf(bundle).map((share) => ({
-    kind: 'payment' as const,
-    day: share.receipt.receivedOn,
-    account: share.account,
-    share,
-    payment: paymentOf([share]),
-  })),
-);
+function paymentRow({ receipt, account }: PaymentShare, amount: Minor, lumpSum?: PaymentShare[]): CashRow {
+  return {
+    kind: 'payment',
+    id: receipt.id,
+    day: receipt.receivedOn,
+    account,
+    amount,
+    method: receipt.method,
+    lumpSum,
+  };
+}
 
 /** The money that came in and went back. Of a lump sum, only the shares that match the filter count. */
 export function selectReceipts(ledger: Ledger, filter: PaymentFilter): ReceiptList {
@@ -43,15 +46,15 @@ export function selectReceipts(ledger: Ledger, filter: PaymentFilter): ReceiptLi
   const lumps = new Map<string, PaymentShare[]>();
 
   for (const bundle of bundlesMatching(ledger, filter)) {
-    for (const row of paymentRows(bundle)) {
-      const { share } = row;
-      if (!isWithin(row.day, filter.period) || (matches && !matches(shareSearchText(share)))) continue;
-      list.received += share.receipt.amount;
+    for (const share of sharesOf(bundle)) {
+      const { receivedOn, amount, splitId } = share.receipt;
+      if (!isWithin(receivedOn, filter.period) || (matches && !matches(shareSearchText(share)))) continue;
+      list.received += amount;
       list.withheld += share.withheld;
       list.fees += share.fee;
 
-      const lump = share.receipt.splitId && `${share.receipt.splitId} ${row.day}`;
-      if (!lump) list.rows.push(row);
+      const lump = splitId && `${splitId} ${receivedOn}`;
+      if (!lump) list.rows.push(paymentRow(share, amount));
       else if (!lumps.get(lump)?.push(share)) lumps.set(lump, [share]);
     }
 
@@ -70,13 +73,18 @@ export function selectReceipts(ledger: Ledger, filter: PaymentFilter): ReceiptLi
       const account = matching(refund);
       if (!account) continue;
       list.refunded += refund.amount;
-      list.rows.push({ kind: 'refund', day: refund.day, account, refund });
+      list.rows.push({ kind: 'refund', id: refund.id, day: refund.day, account, amount: refund.amount });
     }
   }
 
   for (const shares of lumps.values()) {
-    const { account, receipt } = shares[0] as PaymentShare;
-    list.rows.push({ kind: 'payment', day: receipt.receivedOn, account, payment: paymentOf(shares) });
+    list.rows.push(
+      paymentRow(
+        shares[0] as PaymentShare,
+        sumOf(shares, ({ receipt }) => receipt.amount),
+        shares,
+      ),
+    );
   }
   list.count = list.rows.filter(({ kind }) => kind === 'payment').length;
   return list;

@@ -15,7 +15,7 @@ export function CashRowItem({ row }: { row: CashRow }): ReactNode {
   const go = useGo();
   const { days } = useFormats();
   const { due, project } = row.account;
-  const shares = row.kind === 'payment' ? row.payment.shares : [];
+  const shares = (row.kind === 'payment' && row.lumpSum) || [];
   const isLumpSum = shares.length > 1;
 
   return (
@@ -31,23 +31,21 @@ export function CashRowItem({ row }: { row: CashRow }): ReactNode {
       value={
         <Figures>
           {row.kind === 'payment' ? (
-            <Amount value={row.payment.amount} tone="green" share={0.42} />
+            <Amount value={row.amount} tone="green" share={0.42} />
           ) : (
-            <Amount sign="−" value={row.refund.amount} share={0.42} />
+            <Amount sign="−" value={row.amount} share={0.42} />
           )}
           <Caption>
             {facts(
               days.styled(row.day, 'dayAndMonth'),
-              row.kind === 'payment' ? METHOD_NAMES[row.payment.lead.method] : 'Refund',
+              row.kind === 'payment' ? METHOD_NAMES[row.method] : 'Refund',
             )}
           </Caption>
         </Figures>
       }
       trailing={null}
       onPress={() =>
-        row.kind === 'payment'
-          ? go.to('ReceiptEditor', { receiptId: row.payment.lead.id })
-          : go.dueActions.onOpen(due.id)
+        row.kind === 'payment' ? go.to('ReceiptEditor', { receiptId: row.id }) : go.dueActions.onOpen(due.id)
       }
     />
   );

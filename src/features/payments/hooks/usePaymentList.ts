@@ -135,7 +135,7 @@ function receiptList(ledger: Ledger, filter: PaymentFilter, formats: Formats): P
     apart: apartFrom({ 'Tax withheld': withheld, Fees: fees, Refunded: refunded }, formats),
     groups: byMonth(rows, ({ day }) => day, 'newestFirst').map(([month, items]) => ({
       title: formats.days.month(month),
-      aside: formats.money.format(sumOf(items, (row) => (row.kind === 'payment' ? row.payment.amount : 0))),
+      aside: formats.money.format(sumOf(items, (row) => (row.kind === 'payment' ? row.amount : 0))),
       items,
     })),
   };

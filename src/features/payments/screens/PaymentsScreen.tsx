@@ -34,8 +34,7 @@ const SEGMENTS: Choice<PaymentSegment>[] = [
 ];
 
 function keyOf(row: Account | CashRow): string {
-  if (!('kind' in row)) return row.due.id;
-  return `${row.kind} ${row.kind === 'payment' ? row.payment.lead.id : row.refund.id}`;
+  return 'kind' in row ? `${row.kind} ${row.id}` : row.due.id;
 }
 
 export function PaymentsScreen({ route }: ScreenProps<'Payments' | 'PaymentList'>): ReactNode {
