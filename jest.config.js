@@ -7,6 +7,7 @@ const inNode = {
 
 module.exports = {
   testTimeout: 60_000,
+  maxWorkers: 2,
   projects: [
     {
       ...inNode,

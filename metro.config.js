@@ -16,6 +16,8 @@ if (!(setting in SERVICES)) {
 
 const config = getDefaultConfig(__dirname);
 config.cacheVersion = `services-${setting}`;
+// Metro keeps one core free, which on two cores doubles the time of a build.
+config.maxWorkers = Math.max(config.maxWorkers, 2);
 config.resolver.resolveRequest = (context, name, platform) =>
   context.resolveRequest(
     context,
