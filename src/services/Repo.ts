@@ -13,8 +13,10 @@ export interface Repo {
   save(document: StoredDocument): Promise<void>;
   /** Saves over a document that could not be loaded, and keeps that one aside. */
   recover(document: StoredDocument): Promise<void>;
-  /** Saves, and removes everything that was kept aside. */
+  /** Saves, and gives up everything that was kept aside. */
   wipe(document: StoredDocument): Promise<void>;
+  /** Removes what the document no longer needs. Rejects if any of it stays. */
+  sweep(): Promise<void>;
 }
 
 /** Another browser tab saved since this one loaded. */

@@ -21,6 +21,7 @@ export interface Books {
   undo(change: Saved): Promise<Saved | Failed>;
   /** Replaces the ledger, also one that could not be read. */
   replace(ledger: Ledger): Promise<Saved | Failed>;
+  /** Rejects if the ledger is empty but old records are still in storage. */
   wipe(): Promise<Saved | Failed>;
   /** Shares the queue, but never ends Undo. */
   updateDevice(change: Partial<DeviceState>): Promise<Saved | Failed>;
@@ -73,9 +74,9 @@ export function createBooks(services: Services): Books {
         return save({ ledger, device: { ...device, onboardingDone: true }, phase: 'ready' }, repo.recover);
       }),
     wipe: () =>
-      enqueue(() => {
+      enqueue(async () => {
         const { ledger, device } = state.getState();
-        return save(
+        const wiped = await save(
           {
             ledger: emptyLedger(ledger.settings.currency),
             device: { ...device, reminders: [], lastBackupAt: undefined },
@@ -83,6 +84,8 @@ export function createBooks(services: Services): Books {
           },
           repo.wipe,
         );
+        if (wiped.kind === 'saved') await repo.sweep();
+        return wiped;
       }),
     updateDevice: (change) => enqueue(() => save({ device: { ...state.getState().device, ...change } })),
   };

@@ -13,7 +13,7 @@ export interface Safekeeping {
   refreshSoon(): void;
   /** Renews the copy and sweeps photos with no pause, since Android stops timers in the background. Never rejects. */
   refresh(): Promise<void>;
-  /** Rejects if files were left behind. */
+  /** Rejects if records or files were left behind. */
   deleteEverything(): Promise<Saved | Failed>;
 }
 

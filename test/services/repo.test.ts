@@ -211,6 +211,7 @@ test.each([
   await repo.save(documentOf(emptyLedger()));
   expect([...storage.values.values()]).toEqual(expect.arrayContaining(unread));
   await repo.wipe(documentOf(emptyLedger()));
+  await repo.sweep();
   expect([...storage.values.keys()]).toEqual(['paidmark/head']);
 });
 

@@ -1,12 +1,15 @@
 import { describe, expect, jest, test } from '@jest/globals';
+import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { photoNames, renamePhotos } from '@/domain/backup/photos';
 import { BACKUP_LIMITS, readBackup } from '@/domain/backup/readBackup';
 import { backupText } from '@/domain/backup/writeBackup';
 import { deletePayment } from '@/domain/payments/receipts';
 import { createProject } from '@/domain/projects/commands';
+import { createPagedRepo } from '@/services/device/repo/pagedRepo';
 import { Books, TODAY, withDues } from '../support/books';
 import { createPhone } from '../support/phone';
+import { createStorageMock } from '../support/storageMock';
 
 jest.useFakeTimers({ now: new Date(`${TODAY}T10:00`), advanceTimers: 1 });
 
@@ -148,4 +151,19 @@ test('recovering from a backup keeps the unread ledger’s photos and safety cop
 
   await recovered.safekeeping.deleteEverything();
   expect(phone.vault.files.size).toBe(0);
+});
+
+test('"Delete all data" fails aloud while old records stay in storage, and a second try removes them', async () => {
+  const storage = createStorageMock();
+  const stored = () => [...storage.values.values()].join();
+  const store = await createPhone({ repo: createPagedRepo(storage, 'paidmark', randomUUID) }).start();
+  await store.commit(createProject('1', { name: 'Confidential' }));
+
+  jest.spyOn(storage, 'multiRemove').mockRejectedValue(new Error('Cannot write'));
+  await expect(store.safekeeping.deleteEverything()).rejects.toThrow('Cannot write');
+  expect(stored()).toContain('Confidential');
+
+  storage.multiRemove.mockRestore();
+  expect((await store.safekeeping.deleteEverything()).kind).toBe('saved');
+  expect(stored()).not.toContain('Confidential');
 });

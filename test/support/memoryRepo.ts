@@ -26,6 +26,7 @@ export function createMemoryRepo(disk: MemoryDisk = {}): Repo {
     },
     save,
     wipe: save,
+    sweep: () => Promise.resolve(),
     recover: write,
   };
 }

@@ -85,7 +85,7 @@ export function createPagedRepo(storage: KeyValueStore, space: string, newId: ()
     await commitHead(head);
 
     [shelves, kept] = [next, keep];
-    await (mayHaveStrays ? sweep() : remove(toRemove.map(pageKey)));
+    await (mayHaveStrays ? trySweep() : remove(toRemove.map(pageKey)));
   }
 
   async function commitHead(head: string): Promise<void> {
@@ -109,9 +109,12 @@ export function createPagedRepo(storage: KeyValueStore, space: string, newId: ()
 
   async function sweep(): Promise<void> {
     const needed = new Set([...shelves.flatMap(({ pageNames }) => pageNames.map(pageKey)), ...kept]);
+    mayHaveStrays = true;
+    const strays = (await storedPageKeys()).filter((key) => !needed.has(key));
+    if (strays.length > 0) await storage.multiRemove(strays);
     mayHaveStrays = false;
-    await remove((await storedPageKeys().catch(() => [])).filter((key) => !needed.has(key)));
   }
+  const trySweep = (): Promise<void> => sweep().catch(() => undefined);
 
   async function save(document: StoredDocument, keep: string[]): Promise<void> {
     if (!isWritable) throw new Error('The stored document has not been read');
@@ -127,7 +130,7 @@ export function createPagedRepo(storage: KeyValueStore, space: string, newId: ()
       const loaded = await read().catch((): Loaded => ({ kind: 'unreadable', device: lastDevice }));
       isWritable = loaded.kind === 'found' || loaded.kind === 'empty';
       hasFailedToLoad = loaded.kind === 'unreadable';
-      if (loaded.kind === 'found') await sweep();
+      if (loaded.kind === 'found') await trySweep();
       return loaded;
     },
     save: (document) => save(document, kept),
@@ -138,9 +141,7 @@ export function createPagedRepo(storage: KeyValueStore, space: string, newId: ()
       await write(document, await storedPageKeys());
       isWritable = true;
     },
-    wipe(document) {
-      mayHaveStrays = true;
-      return save(document, []);
-    },
+    wipe: (document) => save(document, []),
+    sweep,
   };
 }
