@@ -101,6 +101,9 @@ test('lowering a due below what arrived asks, and the credit can be refunded', a
   await app.tap('Save refund');
   await expect(standing(app)).toContainText('BalancePaid$0.00');
 
+  await app.tap('Back');
+  await app.tap(/^Refunded \$100\.00 Deposit/);
+  await expect(standing(app)).toBeVisible();
   await app.tap(/^Refunded/);
   await app.tap('Remove from the account');
   await expect(standing(app)).toContainText('$100.00credit');

@@ -6,6 +6,7 @@ import type {
   ProgressChange,
   ProjectStatus,
   Receipt,
+  Refund,
   StatusChange,
 } from '../ledger/types';
 import { compare } from '../lists';
@@ -25,6 +26,7 @@ export type TimelineEntry = { id: string; day: Day; at: Instant } & (
   | { kind: 'milestone'; milestone: Milestone }
   | { kind: 'deadline'; change: DeadlineChange }
   | { kind: 'receipt'; receipt: Receipt; label: string }
+  | { kind: 'refund'; refund: Refund; label: string }
 );
 
 function spellsOf({ statusChanges }: Bundle, today: Day): Spell[] {
@@ -40,7 +42,8 @@ function spellsOf({ statusChanges }: Bundle, today: Day): Spell[] {
 
 /** Everything that happened to a project, newest first. */
 export const timelineOf = memoiseOn((bundle: Bundle, today: Day): TimelineEntry[] => {
-  const { byId } = accountsOf(bundle);
+  const labelOf = ({ paymentDueId }: Receipt | Refund): string =>
+    accountsOf(bundle).byId.get(paymentDueId)?.due.label ?? '';
   const stamp = (id: string, at: Instant, day = dayAt(at)): { id: string; day: Day; at: Instant } => ({
     id,
     at,
@@ -70,10 +73,14 @@ export const timelineOf = memoiseOn((bundle: Bundle, today: Day): TimelineEntry[
     ...bundle.receipts.map((receipt) => ({
       kind: 'receipt' as const,
       receipt,
-      label: byId.get(receipt.paymentDueId)?.due.label ?? '',
-      id: receipt.id,
-      at: receipt.createdAt,
-      day: receipt.receivedOn,
+      label: labelOf(receipt),
+      ...stamp(receipt.id, receipt.createdAt, receipt.receivedOn),
+    })),
+    ...bundle.refunds.map((refund) => ({
+      kind: 'refund' as const,
+      refund,
+      label: labelOf(refund),
+      ...stamp(refund.id, refund.createdAt, refund.day),
     })),
   ];
   const isCreation = (entry: TimelineEntry): number => Number(entry.kind === 'status' && !entry.change.from);

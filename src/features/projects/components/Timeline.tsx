@@ -14,7 +14,7 @@ import type { Bundle } from '@/domain/ledger/types';
 import { METHOD_NAMES, STATUS_NAMES } from '@/domain/ledger/words';
 import type { TimelineEntry } from '@/domain/projects/timeline';
 import { countOf, facts } from '@/domain/text/phrases';
-import { useGo } from '@/flows/useGo';
+import { useGo, type Go } from '@/flows/useGo';
 import { usePalette } from '@/theme/usePalette';
 import { correctChange } from './CorrectionSheet';
 
@@ -64,6 +64,13 @@ function describe(entry: TimelineEntry, { money, days }: Formats): Look & { deta
         tone: 'green',
         label: `Received ${money.format(entry.receipt.amount)}`,
         detail: facts(entry.label, METHOD_NAMES[entry.receipt.method]),
+      };
+    case 'refund':
+      return {
+        icon: 'moneyOut',
+        tone: 'red',
+        label: `Refunded ${money.format(entry.refund.amount)}`,
+        detail: entry.label,
       };
   }
 }
@@ -123,19 +130,27 @@ function Entry({
     </>
   );
 
-  if (entry.kind === 'status')
-    return (
-      <Touch onPress={() => correctChange(bundle, entry.change, label)} style={styles.entry}>
-        {content}
-      </Touch>
-    );
-  if (entry.kind === 'receipt')
-    return (
-      <Touch onPress={() => go.to('ReceiptEditor', { receiptId: entry.id })} style={styles.entry}>
-        {content}
-      </Touch>
-    );
-  return <View style={styles.entry}>{content}</View>;
+  const onPress = actionOf(entry, bundle, label, go);
+  return onPress ? (
+    <Touch onPress={onPress} style={styles.entry}>
+      {content}
+    </Touch>
+  ) : (
+    <View style={styles.entry}>{content}</View>
+  );
+}
+
+function actionOf(entry: TimelineEntry, bundle: Bundle, label: string, go: Go): (() => void) | undefined {
+  switch (entry.kind) {
+    case 'status':
+      return () => correctChange(bundle, entry.change, label);
+    case 'receipt':
+      return () => go.to('ReceiptEditor', { receiptId: entry.id });
+    case 'refund':
+      return () => go.to('DueEditor', { dueId: entry.refund.paymentDueId });
+    default:
+      return undefined;
+  }
 }
 
 const styles = StyleSheet.create({

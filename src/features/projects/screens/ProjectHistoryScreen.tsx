@@ -21,7 +21,9 @@ import { usePalette } from '@/theme/usePalette';
 import { ProgressPlot } from '../components/ProgressPlot';
 import { Timeline } from '../components/Timeline';
 
-type Kind = TimelineEntry['kind'] | 'all';
+type Kind = Exclude<TimelineEntry['kind'], 'refund'> | 'all';
+
+const kindOf = ({ kind }: TimelineEntry): Kind => (kind === 'refund' ? 'receipt' : kind);
 
 const KINDS: Choice<Kind>[] = [
   { value: 'all', label: 'All' },
@@ -40,7 +42,7 @@ export function ProjectHistoryScreen({ route }: ScreenProps<'ProjectHistory'>): 
   const bundle = findBundle(useShownLedger(), route.params.projectId);
   if (!bundle) return <Missing noun="project" />;
 
-  const entries = timelineOf(bundle, today).filter((entry) => kind === 'all' || entry.kind === kind);
+  const entries = timelineOf(bundle, today).filter((entry) => kind === 'all' || kindOf(entry) === kind);
   const spent = daysByStatus(bundle, today);
 
   return (
