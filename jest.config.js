@@ -20,6 +20,22 @@ module.exports = {
       moduleNameMapper,
       testMatch: ['<rootDir>/test/device/**/*.test.{ts,tsx}'],
     },
+    ...['ios', 'android'].map((platform) => ({
+      displayName: platform,
+      preset: `jest-expo/${platform}`,
+      moduleNameMapper,
+      transform: {
+        '\\.[jt]sx?$': [
+          'babel-jest',
+          { caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true } },
+        ],
+      },
+      transformIgnorePatterns: [
+        '/node_modules/(?!@?react-native|@?expo|@react-navigation|standard-navigation|gifted-charts)',
+      ],
+      setupFiles: ['<rootDir>/test/support/nativeViewMocks.ts'],
+      testMatch: ['<rootDir>/test/screens/*.test.tsx'],
+    })),
     { ...inNode, displayName: 'release', testMatch: ['<rootDir>/test/release/**/*.test.ts'] },
   ],
 };

@@ -122,7 +122,6 @@ export function ChipChoice<Value>({
       scrolls={scrolls}
       chosenAt={starts[choices.findIndex((choice) => choice.value === value)]}
     >
-      {' '}
       {choices.map((choice, at) => (
         <Chip
           onPlaced={scrolls ? (x) => setStarts((known) => ({ ...known, [at]: x })) : undefined}

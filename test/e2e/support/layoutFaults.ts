@@ -27,6 +27,11 @@ export function findLayoutFaults() {
     if (control.getBoundingClientRect().height < 43.5)
       faults.push(`target too small: ${control.ariaLabel ?? control.textContent}`);
   }
+  // A browser draws text that stands outside <Text>, and a phone does not.
+  for (const view of document.querySelectorAll('#root :is(div, button, main, section):not([dir])')) {
+    const loose = [...view.childNodes].find((node) => node.nodeType === Node.TEXT_NODE);
+    if (loose) faults.push(`text outside <Text>: "${loose.data}"`);
+  }
   return faults;
 }
 

@@ -58,7 +58,6 @@ export function DueFormFields({
 
   return (
     <>
-      {' '}
       <View ref={projectRow} collapsable={false}>
         <Group>
           <Row icon="project" title="Project" value={project?.name ?? 'Choose'} onPress={chooseProject} />
