@@ -109,3 +109,20 @@ test.each([
   await open({ path, ledger: sampleBusiness(TODAY) });
   expect(screen.getByText(text)).toBeOnTheScreen();
 });
+
+test.each([
+  ['dashboard', 'Add', 'New project'],
+  ['project/site', /^Change status/, 'On Hold'],
+  ['project/site', 'Update progress', 'Save progress'],
+  ['project/site', 'Add milestone', 'Save milestone'],
+  ['payments?segment=receipts', 'Period', 'Use this range'],
+  ['due/sign-off', 'Write off or waive the rest', 'Close the rest'],
+  ['due/sign-off', 'Refund money received', 'Save refund'],
+  ['due/sign-off', 'Ask for payment', 'Share message'],
+  ['receipt?dueId=sign-off', 'Tax withheld or fee', '% of the due'],
+  ['settings', /^Currency/, 'US Dollar'],
+])('on %s, %s opens its sheet', async (path, button, text) => {
+  await open({ path, ledger: sampleBusiness(TODAY) });
+  await tap(button);
+  expect(screen.getByText(text)).toBeOnTheScreen();
+});

@@ -125,7 +125,7 @@ export function ChipChoice<Value>({
       {choices.map((choice, at) => (
         <Chip
           onPlaced={scrolls ? (x) => setStarts((known) => ({ ...known, [at]: x })) : undefined}
-          key={String(choice.value)}
+          key={choice.label}
           role="radio"
           label={choice.label}
           icon={choice.icon}
