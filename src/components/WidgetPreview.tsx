@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { describeView, type WidgetSize, type WidgetView } from '@/domain/widget/widgetView';
+import { describeView, type WidgetRow, type WidgetSize, type WidgetView } from '@/domain/widget/widgetView';
 import { RADIUS } from '@/theme/shape';
 import { sizeToFit } from '@/theme/sizeToFit';
 import { usePalette } from '@/theme/usePalette';
@@ -10,6 +10,7 @@ import { Inline, Stack } from './ui/layout';
 import { Text, type TextProps } from './ui/Text';
 
 const SIDE = 170;
+const MEDIUM = { least: 326, most: 358 };
 const SYMBOLS = { add: 'add', pro: 'crown', refresh: 'refresh' } as const;
 
 interface PartProps {
@@ -23,7 +24,9 @@ export function WidgetPreview({ view, size }: { view: WidgetView; size: WidgetSi
   const palette = usePalette();
   const { inner } = useRoom();
   const isSmall = size === 'small';
-  const width = isSmall ? SIDE : Math.min(inner, 358);
+  // On a narrow screen the picture shrinks, so that it cuts no more words than a real widget does.
+  const scale = Math.min(inner / MEDIUM.least, 1);
+  const width = isSmall ? SIDE : Math.min(inner / scale, MEDIUM.most);
   const part = { view, isSmall };
 
   return (
@@ -33,6 +36,7 @@ export function WidgetPreview({ view, size }: { view: WidgetView; size: WidgetSi
       aria-label={`${isSmall ? 'Small' : 'Medium'} widget: ${describeView(view)}`}
       style={[
         styles.widget,
+        { transform: [{ scale }], marginRight: width * (scale - 1), marginBottom: SIDE * (scale - 1) },
         { width, backgroundColor: isSmall && !view.symbol ? palette.lead : palette.card },
       ]}
     >
@@ -109,24 +113,27 @@ function Lead({ view, isSmall, width }: PartProps): ReactNode {
 function Rows({ view, isSmall, width }: PartProps): ReactNode {
   const palette = usePalette();
   const color = isSmall ? palette.onLead : undefined;
+  const drawRow = ({ text, detail, mark }: WidgetRow, at: number): ReactNode => (
+    <Inline key={at} gap={5}>
+      {mark === 'key' && <Icon name="star" size={12} isFilled color={color ?? palette.star} />}
+      <Words fill color={color}>
+        {text}
+      </Words>
+      <Words
+        color={color}
+        tone={mark === 'soon' ? 'amber' : mark === 'late' ? 'red' : undefined}
+        size={sizeToFit(detail, 12, width * 0.7)}
+        style={styles.whole}
+      >
+        {detail}
+      </Words>
+    </Inline>
+  );
   return (
     <>
-      {view.rows.map(({ text, detail, mark }, at) => (
-        <Inline key={at} gap={5}>
-          {mark === 'key' && <Icon name="star" size={12} isFilled color={color ?? palette.star} />}
-          <Words fill color={color}>
-            {text}
-          </Words>
-          <Words
-            color={color}
-            tone={mark === 'soon' ? 'amber' : mark === 'late' ? 'red' : undefined}
-            size={sizeToFit(detail, 12, width * 0.7)}
-            style={styles.whole}
-          >
-            {detail}
-          </Words>
-        </Inline>
-      ))}
+      {view.rows.map(drawRow)}
+      {!isSmall && <View style={styles.spring} />}
+      {view.foot.map(drawRow)}
       {view.notice ? (
         <Words tone="grey" color={color}>
           {view.notice}
@@ -137,7 +144,7 @@ function Rows({ view, isSmall, width }: PartProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  widget: { height: SIDE, borderRadius: RADIUS.lead, overflow: 'hidden' },
+  widget: { height: SIDE, borderRadius: RADIUS.lead, overflow: 'hidden', transformOrigin: 'top left' },
   padded: { padding: 12 },
   halves: { padding: 8, alignItems: 'stretch' },
   leadHalf: { borderRadius: RADIUS.tile },
@@ -146,6 +153,7 @@ const styles = StyleSheet.create({
   mediumMessage: { flex: 1, padding: 20, gap: 12, flexDirection: 'row', alignItems: 'center' },
   symbol: { width: 44, height: 44, borderRadius: 22, alignItems: 'center', justifyContent: 'center' },
   pill: { paddingHorizontal: 8, paddingVertical: 3, borderRadius: RADIUS.pill },
+  spring: { flex: 1 },
   stretch: { alignSelf: 'stretch' },
   whole: { flexShrink: 0 },
 });

@@ -10,7 +10,7 @@ import {
   type WidgetInfo,
   type WidgetRepresentation,
 } from 'react-native-android-widget';
-import { describeView, type WidgetSize, type WidgetView } from '@/domain/widget/widgetView';
+import { describeView, type WidgetRow, type WidgetSize, type WidgetView } from '@/domain/widget/widgetView';
 import { sizeToFit } from '@/theme/sizeToFit';
 import { androidIcon, type AndroidIcon } from './androidIcon';
 import { WIDGET_COLOURS, type WidgetColours } from './widgetColours';
@@ -117,7 +117,7 @@ function figures(scene: Scene): ReactElement {
       ...lead(scene),
       ...pill(scene),
       spring,
-      ...rows(scene),
+      ...rows(scene, [...view.rows, ...view.foot]),
       ...notice,
     ]);
 
@@ -130,7 +130,12 @@ function figures(scene: Scene): ReactElement {
       spring,
       ...pill(scene),
     ]),
-    half({ paddingVertical: 6, paddingLeft: 12, paddingRight: 8 }, [...rows(scene), spring, ...notice]),
+    half({ paddingVertical: 6, paddingLeft: 12, paddingRight: 8 }, [
+      ...rows(scene, view.rows),
+      spring,
+      ...rows(scene, view.foot),
+      ...notice,
+    ]),
   ]);
 }
 
@@ -169,10 +174,10 @@ function pill({ view, colours, scale }: Scene): ReactElement[] {
   ];
 }
 
-function rows({ view, colours, isSmall, width, scale }: Scene): ReactElement[] {
+function rows({ colours, isSmall, width, scale }: Scene, items: readonly WidgetRow[]): ReactElement[] {
   const ink = isSmall ? colours.onLead : colours.text;
   const marks = { none: ink, key: ink, soon: colours.amber, late: colours.red };
-  return view.rows.map(({ text, detail, mark }, at) => (
+  return items.map(({ text, detail, mark }, at) => (
     <FlexWidget key={at} style={{ ...ACROSS, width: 'match_parent' }}>
       {mark === 'key' ? icon('key', isSmall ? ink : colours.star, 12, 5) : null}
       <FlexWidget style={{ flex: 1, width: 0, marginRight: 6 }}>{line(text, ink, scale)}</FlexWidget>

@@ -106,7 +106,7 @@ export function iosWidget(props: IosWidgetProps, environment: WidgetEnvironment)
   const ink = isSmall ? colours.onLead : colours.text;
   const detailInk = (row: WidgetRow): string =>
     isSmall ? ink : row.mark === 'soon' ? colours.amber : row.mark === 'late' ? colours.red : ink;
-  const rows = view.rows.map((row, at) => (
+  const drawRow = (row: WidgetRow, at: number): ReactElement => (
     <HStack key={at} spacing={5}>
       {row.mark === 'key'
         ? [<Image key="star" systemName="star.fill" size={10} color={isSmall ? ink : colours.star} />]
@@ -115,7 +115,9 @@ export function iosWidget(props: IosWidgetProps, environment: WidgetEnvironment)
       <Spacer minLength={0} />
       {line(row.detail, detailInk(row), 1)}
     </HStack>
-  ));
+  );
+  const rows = view.rows.map(drawRow);
+  const foot = view.foot.map((row, at) => drawRow(row, rows.length + at));
   const notice = view.notice ? [line(view.notice, isSmall ? ink : colours.grey, 1)] : [];
   const lead = [
     line(view.caption, colours.onLead, 1),
@@ -156,6 +158,7 @@ export function iosWidget(props: IosWidgetProps, environment: WidgetEnvironment)
       {pill}
       <Spacer minLength={0} />
       {rows}
+      {foot}
       {notice}
     </VStack>
   ) : (
@@ -177,6 +180,7 @@ export function iosWidget(props: IosWidgetProps, environment: WidgetEnvironment)
       <VStack alignment="leading" spacing={3} modifiers={[padding({ vertical: 6, trailing: 8 }), fill]}>
         {rows}
         <Spacer minLength={0} />
+        {foot}
         {notice}
       </VStack>
     </HStack>

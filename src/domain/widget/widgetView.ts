@@ -23,6 +23,8 @@ export interface WidgetView {
   pill: string;
   isAlarm: boolean;
   rows: WidgetRow[];
+  /** Rows of another kind, which the medium widget sets apart at its bottom. */
+  foot: WidgetRow[];
   notice: string;
   url: string;
 }
@@ -37,6 +39,7 @@ const BLANK: WidgetView = {
   pill: '',
   isAlarm: false,
   rows: [],
+  foot: [],
   notice: '',
   url: 'paidmark://dashboard',
 };
@@ -93,7 +96,7 @@ function figures(snapshot: WidgetSnapshot, size: WidgetSize, today: Day): Partia
     const lead = { caption: `Deadline ${next.detail}`, headline: next.text };
     return size === 'small'
       ? { ...lead, rows: [...later, totalRow, overdueRow, ...keyRows(0, 1)] }
-      : { ...lead, ...pill, rows: [...later, totalRow, ...keyRows(0, 1)] };
+      : { ...lead, ...pill, rows: later, foot: [totalRow, ...keyRows(0, 1)] };
   }
   if (mode === 'key' && keyProjects[0]) {
     const lead = {
@@ -102,14 +105,20 @@ function figures(snapshot: WidgetSnapshot, size: WidgetSize, today: Day): Partia
     };
     return size === 'small'
       ? { ...lead, rows: [...deadlines, totalRow, overdueRow] }
-      : { ...lead, ...pill, rows: [...keyRows(1, deadlines.length < 4 ? 3 : 2), ...deadlines, totalRow] };
+      : {
+          ...lead,
+          ...pill,
+          rows: [...keyRows(1, deadlines.length < 4 ? 3 : 2), ...deadlines],
+          foot: [totalRow],
+        };
   }
   return {
     caption: 'Total due',
     headline: totalText,
     isAmount: true,
     ...pill,
-    rows: [...deadlines, ...keyRows(0, 1)],
+    rows: deadlines,
+    foot: keyRows(0, 1),
   };
 }
 
@@ -124,8 +133,7 @@ export function viewChanges({ updatedAt }: WidgetSnapshot): Date[] {
   );
 }
 
-export function describeView({ caption, headline, pill, rows, notice }: WidgetView): string {
-  return [caption, headline, pill, ...rows.map(({ text, detail }) => `${text} ${detail}`.trim()), notice]
-    .filter(Boolean)
-    .join(', ');
+export function describeView({ caption, headline, pill, rows, foot, notice }: WidgetView): string {
+  const lines = [...rows, ...foot].map(({ text, detail }) => `${text} ${detail}`.trim());
+  return [caption, headline, pill, ...lines, notice].filter(Boolean).join(', ');
 }
