@@ -106,7 +106,7 @@ export function CashChart({
         </View>
         {highest === 0 && (
           <Caption align="center" style={styles.nothing}>
-            No money in this time
+            No money in this period
           </Caption>
         )}
         <View style={styles.columns}>

@@ -7,7 +7,15 @@ import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { Caption } from '@/components/ui/Text';
 import { Figures } from '@/components/ui/TwoSides';
-import { activeYears, cashFlow, FLOWS, monthsView, weeksView, yearView } from '@/domain/summary/cashFlow';
+import {
+  activeYears,
+  cashFlow,
+  FLOWS,
+  monthsView,
+  weeksView,
+  yearView,
+  type CashBar,
+} from '@/domain/summary/cashFlow';
 import { useGo } from '@/flows/useGo';
 import { useShownLedger } from '@/flows/useShownLedger';
 import { FlowRows, useBarSheet } from '../components/BarSheet';
@@ -15,7 +23,10 @@ import { CashChart } from '../components/CashChart';
 
 type Span = 'weeks' | 'months' | number;
 
-const FLOW_TONES = { received: 'green', overdue: 'red', expected: 'grey' } as const;
+const FLOW_TONES = { received: 'green', overdue: 'red', expected: 'grey', refunded: 'amber' } as const;
+
+const flowsIn = (bar: CashBar): (keyof typeof FLOW_TONES)[] =>
+  [...FLOWS, 'refunded' as const].filter((flow) => bar[flow] > 0);
 
 export function CashFlowScreen(): ReactNode {
   const go = useGo();
@@ -25,6 +36,7 @@ export function CashFlowScreen(): ReactNode {
   const view =
     span === 'weeks' ? weeksView(today, 12) : span === 'months' ? monthsView(today, 0, 12) : yearView(span);
   const { bars, total } = cashFlow(ledger, view, today);
+  const withMoney = bars.filter((bar) => flowsIn(bar).length > 0);
   const showBar = useBarSheet(view.gathersOverdue);
   const spans = [
     { value: 'weeks' as Span, label: '12 weeks' },
@@ -43,25 +55,30 @@ export function CashFlowScreen(): ReactNode {
           onOpen={(params) => go.to('PaymentList', params)}
         />
       </Section>
-      <Section title={span === 'weeks' ? 'Week by week' : 'Month by month'}>
-        <Group>
-          {bars.map((bar) => {
-            const flows = FLOWS.filter((flow) => bar[flow] > 0);
-            const figures = flows.map((flow) => (
-              <Caption key={flow} tone={FLOW_TONES[flow]}>{`${money.format(bar[flow])} ${flow}`}</Caption>
-            ));
-            return (
+      {withMoney.length > 0 && (
+        <Section title={span === 'weeks' ? 'Week by week' : 'Month by month'}>
+          <Group>
+            {withMoney.map((bar) => (
               <Row
                 key={bar.period.from}
                 title={days.period(bar.period)}
-                value={<Figures>{flows.length > 0 ? figures : <Caption>Nothing</Caption>}</Figures>}
+                value={
+                  <Figures>
+                    {flowsIn(bar).map((flow) => (
+                      <Caption
+                        key={flow}
+                        tone={FLOW_TONES[flow]}
+                      >{`${money.format(bar[flow])} ${flow}`}</Caption>
+                    ))}
+                  </Figures>
+                }
                 trailing={null}
                 onPress={() => showBar(bar)}
               />
-            );
-          })}
-        </Group>
-      </Section>
+            ))}
+          </Group>
+        </Section>
+      )}
     </Screen>
   );
 }
