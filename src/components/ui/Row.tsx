@@ -77,7 +77,7 @@ export function Row({
         : trailing}
     </>
   );
-  const stacksAction = isCramped && isCrowded;
+  const stacksAction = isCramped && isCrowded && typeof value !== 'string';
   const mainStyle = [
     styles.main,
     stacksAction ? styles.fullWidth : styles.body,
@@ -94,7 +94,7 @@ export function Row({
       ) : (
         <View style={mainStyle}>{content}</View>
       )}
-      {action ? <View style={styles.action}>{action}</View> : null}
+      {action ? <View style={[styles.action, stacksAction && styles.actionBelow]}>{action}</View> : null}
     </View>
   );
 }
@@ -113,6 +113,7 @@ const styles = StyleSheet.create({
   slim: { minHeight: 50, paddingVertical: 3 },
   beforeAction: { paddingRight: 10 },
   action: { paddingRight: 12, alignItems: 'flex-end' },
+  actionBelow: { alignItems: 'flex-start', paddingLeft: 14, paddingBottom: 8 },
   body: { flex: 1, minWidth: 0 },
   beforeValue: { maxWidth: '68%' },
   fullWidth: { alignSelf: 'stretch' },

@@ -18,8 +18,8 @@ interface ToastContent {
   onUndo?(): void;
 }
 
-/** Clear of the tab bar and of a pinned Save. */
-const ABOVE_BOTTOM = 88;
+/** Clear of the tab bar and of pinned buttons, which stack when text is very large. */
+const ABOVE_BOTTOM = { usual: 88, cramped: 156 };
 
 export function showToast(content: ToastContent): void {
   Toast.show({
@@ -69,6 +69,7 @@ const CONFIG: ToastConfig = {
 
 export function Toasts(): ReactNode {
   const insets = useSafeAreaInsets();
+  const { isCramped } = useRoom();
   // The library follows the keyboard only on iOS, and there it would cover Save.
   const keyboard = useKeyboardState(({ height }) => height);
   return (
@@ -77,7 +78,7 @@ export function Toasts(): ReactNode {
       type="note"
       position="bottom"
       avoidKeyboard={false}
-      bottomOffset={Math.max(insets.bottom, keyboard) + ABOVE_BOTTOM}
+      bottomOffset={Math.max(insets.bottom, keyboard) + ABOVE_BOTTOM[isCramped ? 'cramped' : 'usual']}
     />
   );
 }

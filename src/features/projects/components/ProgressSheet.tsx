@@ -11,6 +11,7 @@ import { findBundle } from '@/domain/ledger/bundles';
 import type { Ledger, Project } from '@/domain/ledger/types';
 import { changeProject } from '@/domain/projects/commands';
 import { useSaver } from '@/flows/useRun';
+import { useRoom } from '@/theme/useRoom';
 
 const STEP = 10;
 
@@ -25,6 +26,7 @@ export function updateProgress(project: Project): Promise<void> {
 
 function ProgressSheet({ project, close }: { project: Project; close(): void }): ReactNode {
   const { save } = useSaver();
+  const { isCramped } = useRoom();
   const [progress, setProgress] = useState(project.progress);
   const { control, getValues } = useForm({ defaultValues: { note: '' } });
   const submit = (): Promise<void> =>
@@ -38,7 +40,7 @@ function ProgressSheet({ project, close }: { project: Project; close(): void }):
     <Sheet title="Update progress" close={close} action={{ label: 'Save progress', onPress: submit }}>
       <Inline spread wrap>
         <Chip label={`−${STEP}%`} onPress={() => setProgress(stepProgress(progress, -STEP))} />
-        <Text type="hero" aria-live="polite">
+        <Text type={isCramped ? 'title' : 'hero'} aria-live="polite">
           {progress}%
         </Text>
         <Chip label={`+${STEP}%`} onPress={() => setProgress(stepProgress(progress, STEP))} />

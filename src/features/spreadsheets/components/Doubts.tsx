@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { Banner } from '@/components/ui/Banner';
-import { Card } from '@/components/ui/Card';
-import { ChipChoice, type Choice, type ChoiceProps } from '@/components/ui/Chip';
+import { Card, Group } from '@/components/ui/Card';
+import type { Choice, ChoiceProps } from '@/components/ui/Chip';
+import { ChoiceRow } from '@/components/ui/ChoiceRow';
 import { useFormats } from '@/components/ui/formats';
 import { Text } from '@/components/ui/Text';
 import { readAmountCell } from '@/domain/spreadsheets/amountCells';
@@ -94,18 +95,30 @@ export function Doubts({ doubts, ...answering }: AnsweringProps & { doubts: read
 }
 
 function Question<Value>({
+  label,
+  choices,
   value,
   onChange,
-  ...choice
 }: Omit<ChoiceProps<Value>, 'value'> & { value?: Value }): ReactNode {
   const palette = usePalette();
   const tone = value === undefined ? 'amber' : 'grey';
   return (
-    <Card gap={4} ground={palette.wash[tone]}>
+    <Card ground={palette.wash[tone]}>
       <Text type="strong" tone={tone}>
-        {choice.label}
+        {label}
       </Text>
-      <ChipChoice<Value | undefined> {...choice} value={value} onChange={onChange} />
+      <Group role="radiogroup" aria-label={label}>
+        {choices.map((choice) => (
+          <ChoiceRow
+            key={choice.label}
+            isSlim
+            role="radio"
+            title={choice.label}
+            isOn={choice.value === value}
+            onPress={() => onChange(choice.value)}
+          />
+        ))}
+      </Group>
     </Card>
   );
 }
