@@ -87,7 +87,8 @@ const config: ExpoConfig = {
       },
     ],
     'expo-iap',
-    'expo-localization',
+    // The interface is in English, so a right-to-left locale must not mirror it.
+    ['expo-localization', { supportsRTL: false }],
     '@react-native-community/datetimepicker',
     [
       'expo-widgets',

@@ -67,3 +67,8 @@ test('the data has room, stays out of cloud backup, and is not collected', () =>
     /NSPrivacyCollectedDataTypes<\/key>\s*<array\/>/,
   );
 });
+
+test('a right-to-left locale does not mirror the English interface', () => {
+  expect(read('android/app/src/main/res/values/strings.xml')).toMatch(/supportsRTL"[^>]*>false</);
+  expect(read('ios/Paidmark/Info.plist')).toMatch(/supportsRTL<\/key>\s*<false\/>/);
+});

@@ -32,7 +32,7 @@ export function Text({
         styles.text,
         types[type],
         fill && styles.fill,
-        { color: color ?? palette[tone ?? 'text'], textAlign: align },
+        { color: color ?? palette[tone ?? 'text'], textAlign: align ?? 'left' },
         style,
       ]}
       {...rest}
@@ -47,6 +47,7 @@ export function Caption({ tone = 'grey', ...rest }: TextProps): ReactNode {
 
 const types = StyleSheet.create(TYPE);
 const styles = StyleSheet.create({
-  text: { flexShrink: 1, maxWidth: '100%' },
+  // An English sentence can start with a Hebrew or Arabic amount.
+  text: { flexShrink: 1, maxWidth: '100%', writingDirection: 'ltr' },
   fill: { flexGrow: 1, flexBasis: 0 },
 });
