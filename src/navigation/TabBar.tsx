@@ -1,4 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { offerActions } from '@/components/sheets/choose';
@@ -7,7 +8,7 @@ import type { IconName } from '@/components/ui/icons';
 import { Text } from '@/components/ui/Text';
 import { Touch } from '@/components/ui/Touch';
 import { useGo } from '@/flows/useGo';
-import { RADIUS, SHADOW } from '@/theme/shape';
+import { MARGIN, RADIUS, SHADOW } from '@/theme/shape';
 import { FONTS } from '@/theme/type';
 import { usePalette } from '@/theme/usePalette';
 import { useRoom } from '@/theme/useRoom';
@@ -97,6 +98,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
         },
       ]}
     >
+      <LinearGradient colors={[`${palette.page}00`, palette.page]} locations={[0, 0.4]} style={styles.fade} />
       {half(['Dashboard', 'Projects'])}
       <Touch
         aria-label={current === 'Projects' ? 'New project' : 'Add'}
@@ -120,6 +122,8 @@ const styles = StyleSheet.create({
     bottom: 0,
     pointerEvents: 'box-none',
   },
+  // Keeps scraps of the list from showing between the bar's parts.
+  fade: { position: 'absolute', top: -MARGIN, left: 0, right: 0, bottom: 0, pointerEvents: 'none' },
   half: { flex: 1, flexDirection: 'row', borderRadius: 26, boxShadow: SHADOW },
   tab: { flexGrow: 1, height: 52, alignItems: 'center', gap: 1, borderRadius: 21 },
   tightLabel: { letterSpacing: -0.4 },
