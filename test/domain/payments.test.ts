@@ -117,6 +117,22 @@ describe('a lump sum', () => {
     expect(selectReceipts(books.ledger, {})).toMatchObject({ count: 1, received: 147_500, fees: 2500 });
   });
 
+  test.each([
+    [{ query: 'trf-7' }, { count: 1, received: 135_000, withheld: 15_000 }],
+    [{ query: 'launch' }, { count: 1, received: 45_000, withheld: 5000 }],
+    [{ period: monthAround('2026-12-01') }, { count: 0, received: 0, withheld: 0 }],
+  ])('under the filter %j counts only the matching shares and their tax', (filter, totals) => {
+    const books = withDues(100_000).due('site', 'b', 50_000, 8, 'Launch');
+    const shares = [
+      { dueId: 'a', amount: 90_000 },
+      { dueId: 'b', amount: 45_000 },
+    ];
+    books.run(
+      savePayment({ shares, withheld: 15_000, reference: 'TRF-7', receivedOn: TODAY, method: 'bank' }),
+    );
+    expect(selectReceipts(books.ledger, filter)).toMatchObject(totals);
+  });
+
   test('bears tax in proportion', () => {
     const books = payLump(withDues(100_000, 50_000), { cash: 135_000, withheld: 15_000 });
     expect(books.all('deductions').map(({ amount }) => amount)).toEqual([10_000, 5000]);

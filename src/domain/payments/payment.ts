@@ -22,7 +22,7 @@ export interface Payment {
   fee: Minor;
 }
 
-export const sharesOf = memoiseOn((bundle: Bundle): readonly PaymentShare[] => {
+const sharesOf = memoiseOn((bundle: Bundle): readonly PaymentShare[] => {
   const { byId } = accountsOf(bundle);
   const byReceipt = groupBy(bundle.deductions, ({ receiptId }) => receiptId);
   const deducted = (receipt: Receipt, kind: Deduction['kind']): Minor => {

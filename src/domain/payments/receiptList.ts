@@ -1,17 +1,28 @@
 import type { Day } from '../days/day';
 import { isWithin } from '../days/period';
-import type { Ledger, Method } from '../ledger/types';
+import type { Ledger, Method, Receipt } from '../ledger/types';
 import { memoiseOn } from '../memoise';
-import { sumOf, type Minor } from '../money/amount';
+import type { Minor } from '../money/amount';
 import { matcherFor, searchText } from '../text/searchText';
 import { accountsOf, type Account } from './account';
-import { sharesOf, type PaymentShare } from './payment';
 import { bundlesMatching, dueSearchText, type PaymentFilter } from './paymentFilter';
 
-/** A payment or a refund. `id` is that of its first receipt, or of the refund. */
-export type CashRow = { id: string; day: Day; account: Account; amount: Minor } & (
-  { kind: 'payment'; method: Method; lumpSum?: readonly PaymentShare[] } | { kind: 'refund' }
-);
+interface Movement {
+  /** Of a payment's first receipt, or of a refund. */
+  id: string;
+  day: Day;
+  account: Account;
+  amount: Minor;
+}
+
+interface PaymentRow extends Movement {
+  kind: 'payment';
+  method: Method;
+  /** Every due that it paid, if more than one. */
+  lumpSum?: Account[];
+}
+
+export type CashRow = PaymentRow | (Movement & { kind: 'refund' });
 
 export interface ReceiptList {
   rows: CashRow[];
@@ -23,69 +34,58 @@ export interface ReceiptList {
   refunded: Minor;
 }
 
-const shareSearchText = memoiseOn(({ account, receipt }: PaymentShare) =>
-  receipt.reference ? `${dueSearchText(account)} ${searchText(receipt.reference)}` : dueSearchText(account),
-);
-
-function paymentRow({ receipt, account }: PaymentShare, amount: Minor, lumpSum?: PaymentShare[]): CashRow {
-  return {
-    kind: 'payment',
-    id: receipt.id,
-    day: receipt.receivedOn,
-    account,
-    amount,
-    method: receipt.method,
-    lumpSum,
-  };
-}
+const referenceText = memoiseOn(({ reference = '' }: Receipt) => ` ${searchText(reference)}`);
 
 /** The money that came in and went back. Of a lump sum, only the shares that match the filter count. */
 export function selectReceipts(ledger: Ledger, filter: PaymentFilter): ReceiptList {
   const matches = matcherFor(filter.query ?? '');
   const list: ReceiptList = { rows: [], count: 0, received: 0, withheld: 0, fees: 0, refunded: 0 };
-  const lumps = new Map<string, PaymentShare[]>();
+  const lumps = new Map<string, PaymentRow>();
+
+  const isListed = (day: Day, account: Account, receipt?: Receipt): boolean =>
+    isWithin(day, filter.period) &&
+    (!matches || matches(dueSearchText(account) + (receipt?.reference ? referenceText(receipt) : '')));
+
+  function addReceipt({ id, receivedOn: day, amount, method, splitId }: Receipt, account: Account): void {
+    list.received += amount;
+    const lumpKey = splitId && `${splitId} ${day}`;
+    const lump = lumpKey && lumps.get(lumpKey);
+    if (lump) {
+      lump.amount += amount;
+      (lump.lumpSum ??= [lump.account]).push(account);
+      return;
+    }
+    const row: PaymentRow = { kind: 'payment', id, day, account, amount, method };
+    if (lumpKey) lumps.set(lumpKey, row);
+    list.rows.push(row);
+    list.count += 1;
+  }
 
   for (const bundle of bundlesMatching(ledger, filter)) {
-    for (const share of sharesOf(bundle)) {
-      const { receivedOn, amount, splitId } = share.receipt;
-      if (!isWithin(receivedOn, filter.period) || (matches && !matches(shareSearchText(share)))) continue;
-      list.received += amount;
-      list.withheld += share.withheld;
-      list.fees += share.fee;
+    const { byId } = accountsOf(bundle);
+    const accountOf = ({ paymentDueId }: { paymentDueId: string }): Account =>
+      byId.get(paymentDueId) as Account;
+    const leftOut = new Set<string>();
 
-      const lump = splitId && `${splitId} ${receivedOn}`;
-      if (!lump) list.rows.push(paymentRow(share, amount));
-      else if (!lumps.get(lump)?.push(share)) lumps.set(lump, [share]);
-    }
-
-    const matching = ({ day, paymentDueId }: { day: Day; paymentDueId: string }): Account | undefined => {
-      const account = accountsOf(bundle).byId.get(paymentDueId);
-      return account && isWithin(day, filter.period) && (!matches || matches(dueSearchText(account)))
-        ? account
-        : undefined;
-    };
-    for (const deduction of bundle.deductions) {
-      if (deduction.receiptId || !matching(deduction)) continue;
-      if (deduction.kind === 'withheld_tax') list.withheld += deduction.amount;
-      if (deduction.kind === 'fee') list.fees += deduction.amount;
-    }
-    for (const refund of bundle.refunds) {
-      const account = matching(refund);
-      if (!account) continue;
-      list.refunded += refund.amount;
-      list.rows.push({ kind: 'refund', id: refund.id, day: refund.day, account, amount: refund.amount });
-    }
+    bundle.receipts.forEach((receipt) => {
+      const account = accountOf(receipt);
+      if (isListed(receipt.receivedOn, account, receipt)) addReceipt(receipt, account);
+      else leftOut.add(receipt.id);
+    });
+    bundle.deductions.forEach((deduction) => {
+      const { receiptId, day, kind, amount } = deduction;
+      // Tax or a fee that was entered with a receipt is listed with that receipt.
+      if (receiptId ? leftOut.has(receiptId) : !isListed(day, accountOf(deduction))) return;
+      if (kind === 'withheld_tax') list.withheld += amount;
+      if (kind === 'fee') list.fees += amount;
+    });
+    bundle.refunds.forEach((refund) => {
+      const { id, day, amount } = refund;
+      const account = accountOf(refund);
+      if (!isListed(day, account)) return;
+      list.refunded += amount;
+      list.rows.push({ kind: 'refund', id, day, account, amount });
+    });
   }
-
-  for (const shares of lumps.values()) {
-    list.rows.push(
-      paymentRow(
-        shares[0] as PaymentShare,
-        sumOf(shares, ({ receipt }) => receipt.amount),
-        shares,
-      ),
-    );
-  }
-  list.count = list.rows.filter(({ kind }) => kind === 'payment').length;
   return list;
 }

@@ -15,16 +15,15 @@ export function CashRowItem({ row }: { row: CashRow }): ReactNode {
   const go = useGo();
   const { days } = useFormats();
   const { due, project } = row.account;
-  const shares = (row.kind === 'payment' && row.lumpSum) || [];
-  const isLumpSum = shares.length > 1;
+  const lumpSum = row.kind === 'payment' && row.lumpSum;
 
   return (
     <Row
       leading={<ClientTile name={project.client ?? project.name} />}
-      title={isLumpSum ? `One payment for ${shares.length} dues` : due.label}
+      title={lumpSum ? `One payment for ${lumpSum.length} dues` : due.label}
       detail={
-        isLumpSum
-          ? facts(project.client ?? project.name, shares.map(({ account }) => account.due.label).join(', '))
+        lumpSum
+          ? facts(project.client ?? project.name, lumpSum.map((account) => account.due.label).join(', '))
           : whoseDue(row.account)
       }
       lines={1}
