@@ -29,7 +29,7 @@ export function ProScreen(): ReactNode {
           {isPro ? 'Pro is yours' : 'Pay once.\nKeep it for good.'}
         </Text>
         <Text color={palette.onLead}>
-          No subscription and no account. Pro belongs to your store account, so it follows you to your next
+          No subscription and no sign-up. Pro belongs to your store account, so it follows you to your next
           phone.
         </Text>
       </Card>
