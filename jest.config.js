@@ -32,6 +32,7 @@ module.exports = {
       },
       transformIgnorePatterns: [
         '/node_modules/(?!@?react-native|@?expo|@react-navigation|standard-navigation|gifted-charts)',
+        '/node_modules/.+/lib/commonjs/.+\\.js$',
       ],
       setupFiles: ['<rootDir>/test/support/nativeViewMocks.ts'],
       testMatch: ['<rootDir>/test/screens/*.test.tsx'],

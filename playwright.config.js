@@ -19,7 +19,8 @@ module.exports = defineConfig({
     actionTimeout: 15_000,
     screenshot: 'only-on-failure',
     contextOptions: { reducedMotion: 'reduce' },
-    launchOptions: { executablePath: findChromium(), args: ['--disable-gpu'] },
+    // Hinting rounds each letter to a whole point, which a phone's dense screen does not.
+    launchOptions: { executablePath: findChromium(), args: ['--disable-gpu', '--font-render-hinting=none'] },
   },
   webServer: { command: `npx sirv dist/e2e --single --quiet --host 127.0.0.1 --port ${port}`, port },
 });

@@ -2,7 +2,8 @@ const { chromium } = require('@playwright/test');
 const { existsSync } = require('node:fs');
 const path = require('node:path');
 
-const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+// The headless shell comes first, because it opens a page much sooner.
+const NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
 
 /** The browser named by CHROMIUM_PATH, else one on PATH, else Playwright's own. */
 exports.findChromium = () => {
