@@ -1,6 +1,4 @@
-import type { Bundle, Deduction, Ledger, Method, Receipt } from '../ledger/types';
-import { groupBy } from '../lists';
-import { memoiseOn } from '../memoise';
+import type { Bundle, Ledger, Method, Receipt } from '../ledger/types';
 import { sumOf, totalOf, type Minor } from '../money/amount';
 import { accountsOf, oldestFirst, type Account } from './account';
 
@@ -22,20 +20,15 @@ export interface Payment {
   fee: Minor;
 }
 
-const sharesOf = memoiseOn((bundle: Bundle): readonly PaymentShare[] => {
-  const { byId } = accountsOf(bundle);
-  const byReceipt = groupBy(bundle.deductions, ({ receiptId }) => receiptId);
-  const deducted = (receipt: Receipt, kind: Deduction['kind']): Minor => {
-    const entered = byReceipt.get(receipt.id);
-    return entered ? totalOf(entered.filter((deduction) => deduction.kind === kind)) : 0;
-  };
-  return bundle.receipts.map((receipt) => ({
+function shareOf(bundle: Bundle, receipt: Receipt): PaymentShare {
+  const entered = bundle.deductions.filter(({ receiptId }) => receiptId === receipt.id);
+  return {
     receipt,
-    account: byId.get(receipt.paymentDueId) as Account,
-    withheld: deducted(receipt, 'withheld_tax'),
-    fee: deducted(receipt, 'fee'),
-  }));
-});
+    account: accountsOf(bundle).byId.get(receipt.paymentDueId) as Account,
+    withheld: totalOf(entered.filter(({ kind }) => kind === 'withheld_tax')),
+    fee: totalOf(entered.filter(({ kind }) => kind === 'fee')),
+  };
+}
 
 /** `shares` is never empty. */
 function paymentOf(shares: readonly PaymentShare[]): Payment {
@@ -50,9 +43,9 @@ function paymentOf(shares: readonly PaymentShare[]): Payment {
 
 export function findPayment(ledger: Ledger, receiptId: string | undefined): Payment | undefined {
   const sharesWhere = (matches: (receipt: Receipt) => boolean): PaymentShare[] =>
-    ledger.bundles
-      .filter(({ receipts }) => receipts.some(matches))
-      .flatMap((bundle) => sharesOf(bundle).filter(({ receipt }) => matches(receipt)));
+    ledger.bundles.flatMap((bundle) =>
+      bundle.receipts.filter(matches).map((receipt) => shareOf(bundle, receipt)),
+    );
 
   const [share] = receiptId === undefined ? [] : sharesWhere(({ id }) => id === receiptId);
   if (!share) return undefined;
