@@ -8,7 +8,13 @@ import { accountsOf } from '../payments/account';
 export const FLOWS = ['received', 'overdue', 'expected'] as const;
 export type Flow = (typeof FLOWS)[number];
 
-export type CashBar = Record<Flow | 'refunded', Minor> & { period: Period };
+/** Refunds are listed beside the flows, but never drawn. */
+export const LISTED_FLOWS = [...FLOWS, 'refunded'] as const;
+type ListedFlow = (typeof LISTED_FLOWS)[number];
+
+export type CashBar = Record<ListedFlow, Minor> & { period: Period };
+
+export const flowsIn = (bar: CashBar): ListedFlow[] => LISTED_FLOWS.filter((flow) => bar[flow] > 0);
 
 export interface CashView {
   /** In order, with no gaps. */
@@ -55,7 +61,7 @@ export function cashFlow(
   const total = emptyBar({ from, to });
 
   const barOfDay = new Map<Day, CashBar>();
-  const add = (day: Day, flow: Flow | 'refunded', amount: Minor): void => {
+  const add = (day: Day, flow: ListedFlow, amount: Minor): void => {
     if (day < from || day > to) return;
     const bar = barOfDay.get(day) ?? (bars.find(({ period }) => day <= period.to) as CashBar);
     barOfDay.set(day, bar);

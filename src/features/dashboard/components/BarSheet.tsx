@@ -6,17 +6,11 @@ import { Group } from '@/components/ui/Card';
 import { useFormats, type Formats } from '@/components/ui/formats';
 import { Row } from '@/components/ui/Row';
 import { Tile } from '@/components/ui/Tile';
-import { FLOWS, type CashBar, type Flow } from '@/domain/summary/cashFlow';
+import { FLOWS, LISTED_FLOWS, type CashBar } from '@/domain/summary/cashFlow';
 import { capitalise } from '@/domain/text/phrases';
 import { useGo } from '@/flows/useGo';
 import type { PaymentsParams } from '@/navigation/routes';
-
-const LOOKS = {
-  received: { icon: 'moneyIn', tone: 'green', segment: 'receipts' },
-  overdue: { icon: 'alarm', tone: 'red', segment: 'overdue' },
-  expected: { icon: 'clock', tone: 'grey', segment: 'due' },
-  refunded: { icon: 'moneyOut', tone: 'amber', segment: 'receipts' },
-} as const;
+import { FLOW_LOOKS } from '../flowLooks';
 
 export function describeBar(bar: CashBar, { money, days }: Formats): string {
   return `${days.period(bar.period)}: ${FLOWS.map((flow) => `${flow} ${money.format(bar[flow])}`).join(', ')}`;
@@ -30,11 +24,11 @@ interface FlowRowsProps {
 
 /** A bar's figures. Each opens the rows that add up to it. */
 export function FlowRows({ bar, gathersOverdue, onOpen }: FlowRowsProps): ReactNode {
-  const flows: readonly (Flow | 'refunded')[] = bar.refunded > 0 ? [...FLOWS, 'refunded'] : FLOWS;
+  const flows = bar.refunded > 0 ? LISTED_FLOWS : FLOWS;
   return (
     <Group>
       {flows.map((flow) => {
-        const { icon, tone, segment } = LOOKS[flow];
+        const { icon, tone, segment } = FLOW_LOOKS[flow];
         const period = flow === 'overdue' && gathersOverdue ? undefined : bar.period;
         return (
           <Row

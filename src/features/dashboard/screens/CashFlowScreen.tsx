@@ -7,26 +7,14 @@ import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { Caption } from '@/components/ui/Text';
 import { Figures } from '@/components/ui/TwoSides';
-import {
-  activeYears,
-  cashFlow,
-  FLOWS,
-  monthsView,
-  weeksView,
-  yearView,
-  type CashBar,
-} from '@/domain/summary/cashFlow';
+import { activeYears, cashFlow, flowsIn, monthsView, weeksView, yearView } from '@/domain/summary/cashFlow';
 import { useGo } from '@/flows/useGo';
 import { useShownLedger } from '@/flows/useShownLedger';
 import { FlowRows, useBarSheet } from '../components/BarSheet';
 import { CashChart } from '../components/CashChart';
+import { FLOW_LOOKS } from '../flowLooks';
 
 type Span = 'weeks' | 'months' | number;
-
-const FLOW_TONES = { received: 'green', overdue: 'red', expected: 'grey', refunded: 'amber' } as const;
-
-const flowsIn = (bar: CashBar): (keyof typeof FLOW_TONES)[] =>
-  [...FLOWS, 'refunded' as const].filter((flow) => bar[flow] > 0);
 
 export function CashFlowScreen(): ReactNode {
   const go = useGo();
@@ -67,7 +55,7 @@ export function CashFlowScreen(): ReactNode {
                     {flowsIn(bar).map((flow) => (
                       <Caption
                         key={flow}
-                        tone={FLOW_TONES[flow]}
+                        tone={FLOW_LOOKS[flow].tone}
                       >{`${money.format(bar[flow])} ${flow}`}</Caption>
                     ))}
                   </Figures>
