@@ -68,7 +68,7 @@ function describe(entry: TimelineEntry, { money, days }: Formats): Look & { deta
     case 'refund':
       return {
         icon: 'moneyOut',
-        tone: 'red',
+        tone: 'amber',
         label: `Refunded ${money.format(entry.refund.amount)}`,
         detail: entry.label,
       };
