@@ -85,6 +85,19 @@ test('the main flow works from onboarding to a receipt, with the system’s date
   ]);
 });
 
+test('a double tap on Save does not answer the question that it opens', async () => {
+  const ledger = sampleBusiness(TODAY);
+  const phone = await open({ path: 'receipt?dueId=sign-off', ledger });
+  await type('Amount received', '90000');
+  await userEvent.press(screen.getByRole('button', { name: 'Save $90,000.00' }));
+  await act(() => jest.advanceTimersByTimeAsync(50));
+  await tap('Confirm');
+  expect(phone.disk.document.ledger.bundles).toEqual(ledger.bundles);
+
+  await tap('Confirm');
+  expect(screen.getByText(/^Recorded \$90,000.00/)).toBeOnTheScreen();
+});
+
 test.each([
   ['dashboard', 'Largest dues'],
   ['dashboard?upsell=widget', /^Unlock Pro/],

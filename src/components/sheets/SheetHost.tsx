@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN, MARGIN } from '@/theme/shape';
 import { usePalette } from '@/theme/usePalette';
 import { Dormant } from '../ui/Dormant';
+import { usePress } from '../ui/usePress';
 import { confirmDiscard } from './confirm';
 import { onDismissKey } from './sheetKeys';
 import { useSheetStack, type OpenSheet } from './sheetStack';
@@ -12,6 +13,11 @@ import { useSheetStack, type OpenSheet } from './sheetStack';
 /** A tap beside a sheet can be a slip, so it asks before it loses typed text. */
 async function leave(sheet: OpenSheet): Promise<void> {
   if (!sheet.hasTyping || (await confirmDiscard())) sheet.dismiss();
+}
+
+function Beside({ sheet }: { sheet: OpenSheet }): ReactNode {
+  const press = usePress(() => leave(sheet));
+  return <Pressable aria-hidden tabIndex={-1} onPress={press} style={StyleSheet.absoluteFill} />;
 }
 
 /** Draws sheets over the app. They are not native modals, which on iOS cannot overlap a picker or each other. */
@@ -29,12 +35,7 @@ export function SheetHost({ children }: { children: ReactNode }): ReactNode {
         <View key={sheet.key} style={StyleSheet.absoluteFill}>
           <Dormant when={sheet !== top}>
             <KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor: palette.scrim }}>
-              <Pressable
-                aria-hidden
-                tabIndex={-1}
-                onPress={() => leave(sheet)}
-                style={StyleSheet.absoluteFill}
-              />
+              <Beside sheet={sheet} />
               <View style={[styles.stage, { paddingTop: insets.top + 2 * MARGIN }]}>{sheet.content}</View>
             </KeyboardAvoidingView>
           </Dormant>

@@ -2,6 +2,7 @@ import { useEffect, useRef, type ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { SHORT } from '@/theme/motion';
 import { MARGIN } from '@/theme/shape';
 import { usePalette } from '@/theme/usePalette';
 import { IconButton } from '../ui/IconButton';
@@ -19,8 +20,6 @@ interface SheetPanelProps {
 
 const RISE = 48;
 const DRAG_TO_CLOSE = 80;
-// Reanimated skips it when the system asks for reduced motion.
-const SHORT = { duration: 180 };
 
 export function SheetPanel({ title, close, hasCloseButton, isTall, children }: SheetPanelProps): ReactNode {
   const palette = usePalette();

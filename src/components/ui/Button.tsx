@@ -1,5 +1,5 @@
-import { useId, type ReactNode } from 'react';
-import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Button as PaperButton } from 'react-native-paper';
 import { RADIUS, TARGET } from '@/theme/shape';
 import { TYPE } from '@/theme/type';
@@ -9,6 +9,7 @@ import { Icon } from './Icon';
 import type { IconName } from './icons';
 import { Text } from './Text';
 import { Touch } from './Touch';
+import { usePress } from './usePress';
 
 export interface Action {
   label: string;
@@ -27,15 +28,6 @@ interface ButtonProps extends Action {
 /** Roughly the width of a bold letter, in ems. */
 const LETTER = 0.58;
 
-let lastPressed: string | undefined;
-
-/** A browser changes screens at once, so the second half of a double click can land on the next screen's Save. */
-function isStrayClick({ nativeEvent }: GestureResponderEvent, id: string): boolean {
-  const isStray = 'detail' in nativeEvent && nativeEvent.detail === 2 && lastPressed !== id;
-  lastPressed = id;
-  return isStray;
-}
-
 export function Button({
   label,
   name,
@@ -46,7 +38,7 @@ export function Button({
   isBusy,
 }: ButtonProps): ReactNode {
   const palette = usePalette();
-  const id = useId();
+  const press = usePress(() => isBusy || onPress());
   const { isNarrow, inner, textScale } = useRoom();
   const { ground, ink } = {
     brand: { ground: palette.brand, ink: palette.onBrand },
@@ -67,7 +59,7 @@ export function Button({
       loading={isBusy}
       accessibilityLabel={name}
       icon={hasIcon ? () => <Icon name={icon} size={19} color={ink} /> : undefined}
-      onPress={(event) => isBusy || isStrayClick(event, id) || onPress()}
+      onPress={press}
       style={styles.button}
       contentStyle={{ minHeight: isSmall ? TARGET : 52 }}
       labelStyle={[type, { fontSize }, styles.label, (hasIcon || isBusy) && styles.afterIcon]}

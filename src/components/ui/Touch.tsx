@@ -8,6 +8,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { TARGET } from '@/theme/shape';
+import { usePress } from './usePress';
 
 export interface TouchProps extends Omit<PressableProps, 'style' | 'onPress' | 'children'> {
   onPress(): void;
@@ -17,6 +18,7 @@ export interface TouchProps extends Omit<PressableProps, 'style' | 'onPress' | '
 
 /** Anything that can be tapped: large enough for a thumb, and it shows the press. */
 export function Touch({ role = 'button', onPress, style, ...rest }: TouchProps): ReactNode {
+  const press = usePress(onPress);
   // In a browser only a button answers the space bar by itself.
   const onKeyDown = (event: KeyboardEvent): void => {
     if (event.key !== ' ') return;
@@ -27,7 +29,7 @@ export function Touch({ role = 'button', onPress, style, ...rest }: TouchProps):
   return (
     <Pressable
       role={role}
-      onPress={() => onPress()}
+      onPress={press}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
       {...keys}
       {...rest}

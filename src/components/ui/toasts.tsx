@@ -1,14 +1,15 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
+import Animated, { useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Toast, { type ToastConfig } from 'react-native-toast-message';
+import Toast, { type ToastAnimationConfig, type ToastConfig } from 'react-native-toast-message';
+import { SHORT } from '@/theme/motion';
 import { DARK } from '@/theme/palette';
 import { MARGIN, RADIUS, SHADOW } from '@/theme/shape';
 import { usePalette } from '@/theme/usePalette';
 import { useRoom } from '@/theme/useRoom';
 import { Icon } from './Icon';
-import { Inline } from './layout';
 import { Text } from './Text';
 import { Touch } from './Touch';
 
@@ -20,6 +21,9 @@ interface ToastContent {
 
 /** Clear of the tab bar and of pinned buttons, which stack when text is very large. */
 const ABOVE_BOTTOM = { usual: 88, cramped: 156 };
+
+/** The library's slide would carry Undo across Save and the tab bar, and take their taps. */
+const IN_PLACE: ToastAnimationConfig = { type: 'timing', duration: 0 };
 
 export function showToast(content: ToastContent): void {
   Toast.show({
@@ -41,11 +45,12 @@ export function hideToast(): void {
 function Note({ text, mark, onUndo }: ToastContent): ReactNode {
   const palette = usePalette();
   const { column } = useRoom();
+  const opacity = useSharedValue(0);
+  useEffect(() => opacity.set(withTiming(1, SHORT)), [opacity]);
   return (
-    <Inline
+    <Animated.View
       role="alert"
-      gap={10}
-      style={[styles.note, { width: column - 2 * MARGIN, backgroundColor: palette.bar }]}
+      style={[styles.note, { opacity, width: column - 2 * MARGIN, backgroundColor: palette.bar }]}
     >
       {mark && <Icon name={mark} color={mark === 'tick' ? DARK.green : DARK.red} />}
       <Text fill color={palette.onBar} style={styles.text}>
@@ -58,7 +63,7 @@ function Note({ text, mark, onUndo }: ToastContent): ReactNode {
           </Text>
         </Touch>
       )}
-    </Inline>
+    </Animated.View>
   );
 }
 
@@ -77,6 +82,7 @@ export function Toasts(): ReactNode {
       config={CONFIG}
       type="note"
       position="bottom"
+      animationConfig={IN_PLACE}
       avoidKeyboard={false}
       bottomOffset={Math.max(insets.bottom, keyboard) + ABOVE_BOTTOM[isCramped ? 'cramped' : 'usual']}
     />
@@ -84,6 +90,14 @@ export function Toasts(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  note: { minHeight: 52, paddingHorizontal: MARGIN, borderRadius: RADIUS.tile, boxShadow: SHADOW },
+  note: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    minHeight: 52,
+    paddingHorizontal: MARGIN,
+    borderRadius: RADIUS.tile,
+    boxShadow: SHADOW,
+  },
   text: { paddingVertical: 10 },
 });
