@@ -1,83 +1,34 @@
-import { afterEach, beforeEach, expect, jest, test } from '@jest/globals';
+import { expect, test } from '@jest/globals';
 import DateTimePicker from '@react-native-community/datetimepicker';
 import { mockAndroidDialogDateChange } from '@react-native-community/datetimepicker/jest';
-import { act, fireEvent, render, screen, userEvent } from '@testing-library/react-native';
-import { Dimensions, Linking, Platform } from 'react-native';
-import { App } from '@/App';
-import { dismissSheets } from '@/components/sheets/sheetStack';
-import { createStore } from '@/store/store';
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { sampleBusiness } from '../../dev/samples/sampleBusiness';
+import { advanceTimers, pressButtons, registerAppHooks, renderApp, typeText } from '../support/appDriver';
 import { TODAY } from '../support/books';
-import { createMemoryRepo } from '../support/memoryRepo';
-import { createPhone } from '../support/phone';
 
-// The whole app on React Native's own JavaScript, for what the browser forgives or never loads.
-let complaints;
-
-beforeEach(() => {
-  jest.useFakeTimers({ now: new Date(`${TODAY}T10:00`) });
-  Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
-  dismissSheets();
-  complaints = [];
-  for (const level of ['error', 'warn'])
-    jest.spyOn(console, level).mockImplementation((...words) => complaints.push(words.join(' ')));
-});
-
-afterEach(() => expect(complaints).toEqual([]));
-
-async function settle() {
-  for (let round = 0; round < 3; round += 1) await act(() => jest.advanceTimersByTimeAsync(300));
-  const withRawText = screen.root.findAll(
-    ({ type, children }) =>
-      typeof type === 'string' && type !== 'Text' && children.some((child) => isRawText(child)),
-  );
-  expect(withRawText.map(({ type }) => `text outside <Text>, in a ${type}`)).toEqual([]);
-}
-
-function isRawText(node) {
-  return typeof node === 'string' || (typeof node.type !== 'string' && node.children.some(isRawText));
-}
-
-async function open({ path, ...stored } = {}) {
-  const phone = createPhone({ ...stored, followZone() {} });
-  Linking.getInitialURL.mockResolvedValue(path && `paidmark://${path}`);
-  render(<App store={createStore({ repo: createMemoryRepo(phone.disk), ...phone.services })} />);
-  await settle();
-  return phone;
-}
-
-async function tap(...names) {
-  for (const name of names) {
-    await userEvent.press(screen.getByRole('button', { name }));
-    await settle();
-  }
-}
-
-async function type(label, text) {
-  fireEvent.changeText(screen.getByLabelText(label), text);
-  await settle();
-}
+registerAppHooks();
 
 async function pickDay(label, date) {
   if (Platform.OS === 'android') {
     mockAndroidDialogDateChange(date);
-    return tap(label);
+    return pressButtons(label);
   }
-  await tap(label);
+  await pressButtons(label);
   fireEvent(screen.UNSAFE_getByType(DateTimePicker), 'valueChange', {}, date);
-  await tap('Done');
+  await pressButtons('Done');
 }
 
 test('the main flow works from onboarding to a receipt, with the system’s date picker', async () => {
-  const phone = await open();
-  await tap('Skip', 'Continue with USD', 'Turn on reminders', 'Add project');
-  await type('Name', 'Site redesign');
-  await tap('Save project', 'Add due');
-  await type('Amount', '1,000.00');
+  const phone = await renderApp();
+  await pressButtons('Skip', 'Continue with USD', 'Turn on reminders', 'Add project');
+  await typeText('Name', 'Site redesign');
+  await pressButtons('Save project', 'Add due');
+  await typeText('Amount', '1,000.00');
   await pickDay(/^Due date:/, new Date(2027, 2, 1, 0, 30));
-  await tap('Save due', 'Record receipt for Payment');
-  await type('Amount received', '400');
-  await tap('Save $400.00');
+  await pressButtons('Save due', 'Record receipt for Payment');
+  await typeText('Amount received', '400');
+  await pressButtons('Save $400.00');
 
   expect(screen.getByText('Partial')).toBeOnTheScreen();
   expect(phone.disk.document.ledger.bundles).toMatchObject([
@@ -87,14 +38,14 @@ test('the main flow works from onboarding to a receipt, with the system’s date
 
 test('a double tap on Save does not answer the question that it opens', async () => {
   const ledger = sampleBusiness(TODAY);
-  const phone = await open({ path: 'receipt?dueId=sign-off', ledger });
-  await type('Amount received', '90000');
+  const phone = await renderApp({ path: 'receipt?dueId=sign-off', ledger });
+  await typeText('Amount received', '90000');
   await userEvent.press(screen.getByRole('button', { name: 'Save $90,000.00' }));
-  await act(() => jest.advanceTimersByTimeAsync(50));
-  await tap('Confirm');
+  await advanceTimers(50);
+  await pressButtons('Confirm');
   expect(phone.disk.document.ledger.bundles).toEqual(ledger.bundles);
 
-  await tap('Confirm');
+  await pressButtons('Confirm');
   expect(screen.getByText(/^Recorded \$90,000.00/)).toBeOnTheScreen();
 });
 
@@ -119,7 +70,7 @@ test.each([
   ['pro', 'Unlock Pro for $9.99'],
   ['about', 'We collect nothing'],
 ])('the link to %s draws its screen', async (path, text) => {
-  await open({ path, ledger: sampleBusiness(TODAY) });
+  await renderApp({ path, ledger: sampleBusiness(TODAY) });
   expect(screen.getByText(text)).toBeOnTheScreen();
 });
 
@@ -135,7 +86,7 @@ test.each([
   ['receipt?dueId=sign-off', 'Tax withheld or fee', '% of the due'],
   ['settings', /^Currency/, 'US Dollar'],
 ])('on %s, %s opens its sheet', async (path, button, text) => {
-  await open({ path, ledger: sampleBusiness(TODAY) });
-  await tap(button);
+  await renderApp({ path, ledger: sampleBusiness(TODAY) });
+  await pressButtons(button);
   expect(screen.getByText(text)).toBeOnTheScreen();
 });
