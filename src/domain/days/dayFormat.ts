@@ -1,6 +1,7 @@
 import { memoiseByKey } from '../memoise';
 import { countOf } from '../text/phrases';
 import { daysBetween, partsOf, type Day } from './day';
+import { getGregorianLocale } from './gregorianLocale';
 import { isSamePeriod, monthAround, next30Days, wholeYear, yearOf, type Period } from './period';
 
 const STYLES = {
@@ -14,15 +15,10 @@ const STYLES = {
 
 export type DayStyle = keyof typeof STYLES;
 
-/** Months and years are Gregorian throughout, whatever calendar the locale prefers. */
-export function gregorian(locale: string): string {
-  return `${locale.replace(/-u-.*/, '')}-u-ca-gregory`;
-}
-
 // A formatter keeps the zone that it was made in. Pinning both sides to one zone takes zones out of it.
 const intlFor = memoiseByKey(
   (locale: string, style: DayStyle) =>
-    new Intl.DateTimeFormat(gregorian(locale), { ...STYLES[style], timeZone: 'UTC' }),
+    new Intl.DateTimeFormat(getGregorianLocale(locale), { ...STYLES[style], timeZone: 'UTC' }),
 );
 
 export interface DayFormat {

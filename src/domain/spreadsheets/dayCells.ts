@@ -1,5 +1,5 @@
 import { isDay, plusDays, type Day } from '../days/day';
-import { gregorian } from '../days/dayFormat';
+import { getGregorianLocale } from '../days/gregorianLocale';
 import { memoiseByKey } from '../memoise';
 import { plainNumerals } from '../money/numerals';
 import { searchText } from '../text/searchText';
@@ -20,7 +20,7 @@ const SPREADSHEET_EPOCH: Day = '1899-12-30';
 const monthNames = memoiseByKey((locale: string) =>
   [locale, 'en', 'de', 'fr', 'es'].flatMap((language) =>
     (['long', 'short'] as const).flatMap((month) => {
-      const intl = new Intl.DateTimeFormat(gregorian(language), { month, timeZone: 'UTC' });
+      const intl = new Intl.DateTimeFormat(getGregorianLocale(language), { month, timeZone: 'UTC' });
       return Array.from({ length: 12 }, (_, at) => ({
         name: searchText(intl.format(Date.UTC(2027, at, 15))),
         month: at + 1,
