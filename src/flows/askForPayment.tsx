@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { TextField } from '@/components/form/TextField';
 import { Sheet } from '@/components/sheets/Sheet';
 import { openSheet } from '@/components/sheets/sheetStack';
@@ -9,6 +10,10 @@ import { paymentRequest } from '@/domain/clients/paymentRequest';
 import type { Account } from '@/domain/payments/account';
 import { useStore } from '@/store/hooks';
 
+const DEFAULT_ROW_COUNT = 14;
+/** Fits above the keyboard, so that the input scrolls to its own caret. */
+const KEYBOARD_ROW_COUNT = 6;
+
 export function askForPayment(open: readonly Account[]): Promise<void> {
   return openSheet<void>((close) => <PaymentRequestSheet open={open} close={close} />);
 }
@@ -16,6 +21,8 @@ export function askForPayment(open: readonly Account[]): Promise<void> {
 function PaymentRequestSheet({ open, close }: { open: readonly Account[]; close(): void }): ReactNode {
   const { files } = useStore().services;
   const formats = useFormats();
+  const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
+  const maxRows = isKeyboardVisible ? KEYBOARD_ROW_COUNT : undefined;
   const { control, getValues } = useForm({ defaultValues: { message: paymentRequest(open, formats) } });
 
   async function share(): Promise<void> {
@@ -32,7 +39,14 @@ function PaymentRequestSheet({ open, close }: { open: readonly Account[]; close(
       close={close}
       action={{ label: 'Share message', icon: 'send', onPress: share }}
     >
-      <TextField control={control} name="message" label="Message" multiline rows={14} />
+      <TextField
+        control={control}
+        name="message"
+        label="Message"
+        multiline
+        rows={maxRows ?? DEFAULT_ROW_COUNT}
+        maxRows={maxRows}
+      />
     </Sheet>
   );
 }

@@ -20,6 +20,8 @@ interface TextFieldProps<Values extends FieldValues> extends FieldProps<Values>,
   understand?(text: string): string | undefined;
   /** How many lines high a multiline field starts. */
   rows?: number;
+  /** The row count above which a multiline input scrolls instead of growing. */
+  maxRows?: number;
 }
 
 export function TextField<Values extends FieldValues>({
@@ -28,6 +30,7 @@ export function TextField<Values extends FieldValues>({
   label,
   understand,
   rows = 2,
+  maxRows,
   ...input
 }: TextFieldProps<Values>): ReactNode {
   const {
@@ -38,6 +41,7 @@ export function TextField<Values extends FieldValues>({
   const [isFocused, setFocused] = useState(false);
   const fitted = useFittedSize(value, 'input', 0.42);
   const understood = understand?.(value) ?? value;
+  const getInputHeight = (rowCount: number): number => 16 + (17 + 21 * rowCount) * textScale;
 
   function leave(): void {
     setFocused(false);
@@ -64,7 +68,8 @@ export function TextField<Values extends FieldValues>({
           styles.input,
           { paddingTop: 8 + 17 * textScale },
           understand && { fontSize: fitted },
-          input.multiline && [styles.tall, { minHeight: 16 + (17 + 21 * rows) * textScale }],
+          input.multiline && [styles.tall, { minHeight: getInputHeight(rows) }],
+          maxRows !== undefined && { maxHeight: getInputHeight(maxRows) },
         ]}
         {...input}
       />

@@ -16,22 +16,23 @@ export interface InputProps extends Omit<TextInputProps, 'selectionColor' | 'cur
 }
 
 /** Paper's input without its frame. The field around it draws the label and the ground. */
-export function Input({ ref, label, style, onFocus, ...rest }: InputProps): ReactNode {
+export function Input({ ref, label, style, onFocus, selectTextOnFocus, ...rest }: InputProps): ReactNode {
   const palette = usePalette();
   const input = useRef<NativeInput>(null);
   useImperativeHandle(ref, () => input.current as NativeInput);
 
-  // On iOS, `selectTextOnFocus` does nothing for a field that takes the focus as it appears.
-  function focused(event: FocusEvent): void {
-    if (Platform.OS === 'ios' && rest.selectTextOnFocus)
-      input.current?.setSelection(0, rest.value?.length ?? 0);
+  // The native `selectTextOnFocus` is unreliable. iOS ignores it with `autoFocus`. Android applies it on the
+  // next layout, which can follow a keystroke, so that the second typed character replaces the first.
+  function handleFocus(event: FocusEvent): void {
+    if (selectTextOnFocus && Platform.OS !== 'web') input.current?.setSelection(0, rest.value?.length ?? 0);
     onFocus?.(event);
   }
 
   return (
     <TextInput
       ref={input}
-      onFocus={focused}
+      onFocus={handleFocus}
+      selectTextOnFocus={selectTextOnFocus && Platform.OS !== 'android'}
       aria-label={label}
       dense
       placeholderTextColor={palette.grey}

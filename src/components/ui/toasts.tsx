@@ -1,5 +1,5 @@
 import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import Animated, { useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -57,7 +57,8 @@ function Note({ text, mark, onUndo }: ToastContent): ReactNode {
         {text}
       </Text>
       {onUndo && (
-        <Touch onPress={onUndo}>
+        // With `cancelable`, the library's swipe handler captures any touch that moves more than 2 points.
+        <Touch cancelable={false} onPress={onUndo}>
           <Text type="strong" color={DARK.green} align="right">
             Undo
           </Text>
@@ -75,21 +76,24 @@ const CONFIG: ToastConfig = {
 export function Toasts(): ReactNode {
   const insets = useSafeAreaInsets();
   const { isCramped } = useRoom();
-  // The library follows the keyboard only on iOS, and there it would cover Save.
-  const keyboard = useKeyboardState(({ height }) => height);
+  // The container tracks the keyboard: `avoidKeyboard` is iOS-only, and `bottomOffset` is read once per toast.
+  const keyboardHeight = useKeyboardState(({ height }) => height);
   return (
-    <Toast
-      config={CONFIG}
-      type="note"
-      position="bottom"
-      animationConfig={IN_PLACE}
-      avoidKeyboard={false}
-      bottomOffset={Math.max(insets.bottom, keyboard) + ABOVE_BOTTOM[isCramped ? 'cramped' : 'usual']}
-    />
+    <View style={[styles.container, { bottom: Math.max(insets.bottom, keyboardHeight) }]}>
+      <Toast
+        config={CONFIG}
+        type="note"
+        position="bottom"
+        animationConfig={IN_PLACE}
+        avoidKeyboard={false}
+        bottomOffset={ABOVE_BOTTOM[isCramped ? 'cramped' : 'usual']}
+      />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  container: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'box-none' },
   note: {
     flexDirection: 'row',
     alignItems: 'center',
