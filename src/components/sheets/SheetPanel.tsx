@@ -1,5 +1,5 @@
 import { useEffect, useRef, type ReactNode } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Platform, StyleSheet, View, type Text } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { SHORT } from '@/theme/motion';
@@ -24,6 +24,7 @@ const DRAG_TO_CLOSE = 80;
 export function SheetPanel({ title, close, hasCloseButton, isTall, children }: SheetPanelProps): ReactNode {
   const palette = usePalette();
   const top = useRef<View>(null);
+  const titleRef = useRef<Text>(null);
   const drop = useSharedValue(RISE);
   const position = useAnimatedStyle(() => ({ transform: [{ translateY: drop.get() }] }));
 
@@ -32,6 +33,15 @@ export function SheetPanel({ title, close, hasCloseButton, isTall, children }: S
     if (Platform.OS === 'web' && !document.activeElement?.closest('[role=dialog]:not([inert] *)'))
       top.current?.focus();
   }, [drop]);
+
+  // A screen reader moves its focus automatically only for a native modal.
+  useEffect(() => {
+    if (Platform.OS === 'web') return;
+    const timer = setTimeout(() => {
+      if (titleRef.current) AccessibilityInfo.sendAccessibilityEvent(titleRef.current, 'focus');
+    }, SHORT.duration);
+    return () => clearTimeout(timer);
+  }, []);
 
   const drag = Gesture.Pan()
     .runOnJS(true)
@@ -54,7 +64,9 @@ export function SheetPanel({ title, close, hasCloseButton, isTall, children }: S
           <View ref={top} tabIndex={-1} style={styles.top}>
             <View style={[styles.handle, { backgroundColor: palette.grey }]} />
             <Inline spread>
-              <Title of="sheet">{title}</Title>
+              <Title ref={titleRef} of="sheet">
+                {title}
+              </Title>
               {close && hasCloseButton && <IconButton icon="close" label="Close" onPress={close} />}
             </Inline>
           </View>

@@ -39,7 +39,8 @@ export function ProgressSlider({
   return (
     <Card style={{ paddingVertical: 4 }}>
       <Slider
-        aria-label="Progress"
+        // The native slider does not map `aria-label`.
+        accessibilityLabel="Progress"
         aria-valuemin={0}
         aria-valuemax={100}
         aria-valuenow={value}

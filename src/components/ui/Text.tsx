@@ -1,10 +1,11 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 import type { Tone } from '@/theme/palette';
 import { TYPE, type TypeName } from '@/theme/type';
 import { usePalette } from '@/theme/usePalette';
 
 export interface TextProps extends NativeTextProps {
+  ref?: Ref<NativeText>;
   type?: TypeName;
   tone?: Tone;
   color?: string;

@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
+import { AccessibilityInfo } from 'react-native';
 import { TextField } from '@/components/form/TextField';
 import { Sheet } from '@/components/sheets/Sheet';
 import { openSheet } from '@/components/sheets/sheetStack';
@@ -36,14 +37,20 @@ function ProgressSheet({ project, close }: { project: Project; close(): void }):
       close,
     );
 
+  function applyStep(step: number): void {
+    const nextProgress = stepProgress(progress, step);
+    setProgress(nextProgress);
+    AccessibilityInfo.announceForAccessibility(`${nextProgress}%`);
+  }
+
   return (
     <Sheet title="Update progress" close={close} action={{ label: 'Save progress', onPress: submit }}>
       <Inline spread wrap>
-        <Chip label={`−${STEP}%`} onPress={() => setProgress(stepProgress(progress, -STEP))} />
+        <Chip label={`−${STEP}%`} onPress={() => applyStep(-STEP)} />
         <Text type={isCramped ? 'title' : 'hero'} aria-live="polite">
           {progress}%
         </Text>
-        <Chip label={`+${STEP}%`} onPress={() => setProgress(stepProgress(progress, STEP))} />
+        <Chip label={`+${STEP}%`} onPress={() => applyStep(STEP)} />
       </Inline>
       <ProgressSlider value={progress} onChange={setProgress} />
       <Chips label="Quick steps" isChoice>

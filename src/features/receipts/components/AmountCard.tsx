@@ -9,6 +9,7 @@ import { Chip, Chips } from '@/components/ui/Chip';
 import { useFormats } from '@/components/ui/formats';
 import { Input } from '@/components/ui/Input';
 import { Caption } from '@/components/ui/Text';
+import { useAnnounced } from '@/components/ui/useAnnounced';
 import type { Ledger } from '@/domain/ledger/types';
 import { findAccount } from '@/domain/payments/account';
 import { TYPE } from '@/theme/type';
@@ -40,6 +41,8 @@ export function AmountCard({
   const fontSize = useFittedSize(value || money.format(0), 'hero', 0.95);
   const after = preview && values.dueIds.length === 1 ? findAccount(preview, values.dueIds[0]) : undefined;
   const excess = after ? after.credit - (accounts[0]?.credit ?? 0) : 0;
+  const excessWarning = excess > 0 ? `${money.format(excess)} more than the balance` : undefined;
+  useAnnounced(excessWarning);
 
   function set(text: string): void {
     form.setValue('isAmountSet', true);
@@ -97,9 +100,9 @@ export function AmountCard({
         {after && (
           <View style={{ gap: 10, paddingTop: 6 }}>
             <Rule />
-            {excess > 0 ? (
+            {excessWarning ? (
               <Caption tone="amber" aria-live="polite" style={{ paddingVertical: 4 }}>
-                {money.format(excess)} more than the balance
+                {excessWarning}
               </Caption>
             ) : (
               <BalanceAfter label="Balance after this" account={after} />
