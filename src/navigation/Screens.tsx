@@ -50,7 +50,12 @@ export function Screens({ startsAtHome }: { startsAtHome: boolean }): ReactNode 
       >
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="ProjectDetail" component={ProjectDetailScreen} />
-        <Stack.Screen name="ProjectEditor" component={ProjectEditorScreen} />
+        {/* The full-screen back swipe of iOS 26 conflicts with dragging the progress slider. */}
+        <Stack.Screen
+          name="ProjectEditor"
+          component={ProjectEditorScreen}
+          options={{ fullScreenGestureEnabled: false }}
+        />
         <Stack.Screen name="ProjectHistory" component={ProjectHistoryScreen} />
         <Stack.Screen name="DueEditor" component={DueEditorScreen} />
         <Stack.Screen name="PlanEditor" component={PlanEditorScreen} />

@@ -6,6 +6,9 @@ import { useStore } from '@/store/hooks';
 import { openNotification } from './openNotification';
 import type { StackRoutes } from './routes';
 
+/** A notification tap can arrive after the `active` event, and an immediate reload would discard it. */
+const TIME_ZONE_CHECK_DELAY_MS = 1000;
+
 // Before the navigator's own listener, which may open a question about unsaved changes.
 Linking.addEventListener('url', dismissSheets);
 
@@ -24,11 +27,18 @@ export function useNavigationEffects(navigation: NavigationContainerRef<StackRou
   }, [isReady, navigation, services, state]);
 
   useEffect(() => {
-    const subscription = AppState.addEventListener(
-      'change',
-      (status) => status === 'active' && isAtRest(depth.current) && services.followZone(),
-    );
-    return () => subscription.remove();
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    function checkTimeZone(): void {
+      if (isAtRest(depth.current)) services.followZone();
+    }
+    const subscription = AppState.addEventListener('change', (status) => {
+      clearTimeout(timer);
+      if (status === 'active') timer = setTimeout(checkTimeZone, TIME_ZONE_CHECK_DELAY_MS);
+    });
+    return () => {
+      clearTimeout(timer);
+      subscription.remove();
+    };
   }, [services]);
 
   function onStateChange(): void {

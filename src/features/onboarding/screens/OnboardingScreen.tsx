@@ -1,5 +1,6 @@
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { CurrencyList } from '@/components/CurrencyList';
+import { onDismissKey } from '@/components/sheets/sheetKeys';
 import { Button } from '@/components/ui/Button';
 import { AboveList, Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
@@ -14,6 +15,11 @@ export function OnboardingScreen(): ReactNode {
   const store = useStore();
   const [step, setStep] = useState<'tour' | 'currency' | 'reminders'>('tour');
   const [currency, setCurrency] = useState(useStored(({ ledger }) => ledger.settings.currency));
+
+  // The steps are not navigator routes, so Android's back button would exit the app by default.
+  useEffect(() => {
+    if (step === 'currency') return onDismissKey(() => setStep('tour'));
+  }, [step]);
 
   async function keepCurrency(): Promise<void> {
     const result = await store.commit(changeCurrency(currency));

@@ -9,8 +9,8 @@ import { planImport } from '@/domain/spreadsheets/importPlan';
 import { decideReading, NO_ANSWERS } from '@/domain/spreadsheets/reading';
 import type { Table } from '@/domain/spreadsheets/table';
 import { countOf } from '@/domain/text/phrases';
+import { useEditor } from '@/flows/useEditor';
 import { useGo } from '@/flows/useGo';
-import { useSaver } from '@/flows/useRun';
 import { ColumnMatches } from './ColumnMatches';
 import { Doubts } from './Doubts';
 import { NewProjects, PlanSummary } from './PlanSummary';
@@ -25,9 +25,9 @@ interface ImportPreviewProps {
 export function ImportPreview({ ledger, name, table, onBack }: ImportPreviewProps): ReactNode {
   const go = useGo();
   const formats = useFormats();
-  const { save } = useSaver();
   const [answers, setAnswers] = useState(NO_ANSWERS);
   const [statuses, setStatuses] = useState<ReadonlyMap<string, ProjectStatus>>(new Map());
+  const save = useEditor(answers !== NO_ANSWERS || statuses.size > 0);
 
   const reading = decideReading(table, answers, formats);
   const plan = reading.doubts.every(({ isAnswered }) => isAnswered)
