@@ -16,6 +16,7 @@ export async function chooseFile<Read extends { ok: true }>(
       return file && withProgress('Checking the file', () => read(file));
     })
     .catch(() => unreadable('The file could not be opened.'));
+  await services.files.clearPickerCache();
 
   if (!result || result.ok) return result && { ...result, name };
   await explain({ title: 'Can’t import this file', detail: `${result.flaw} Nothing was changed.` });

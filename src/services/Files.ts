@@ -25,6 +25,8 @@ export interface Files {
   vault: Vault;
   choose(): Promise<ChosenFile | undefined>;
   startExport(name: string, type: 'json' | 'csv'): Promise<Export>;
+  /** Deletes the cached copies of selected documents and photos. Never rejects. */
+  clearPickerCache(): Promise<void>;
   /** Removes exported files, and the copies that the pickers made. */
   clearCache(): Promise<void>;
   /** Shrunk, and without its location data. */

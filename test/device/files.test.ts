@@ -1,6 +1,6 @@
-import { expect, jest, test } from '@jest/globals';
+import { afterEach, describe, expect, jest, test } from '@jest/globals';
 import { getDocumentAsync } from 'expo-document-picker';
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
 import { launchCameraAsync, launchImageLibraryAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
 import { shareAsync } from 'expo-sharing';
@@ -21,6 +21,8 @@ jest.mock('expo-image-manipulator', () => ({
 
 const files = createFiles('paidmark');
 const { vault } = files;
+
+afterEach(() => jest.restoreAllMocks());
 
 test('the vault writes, lists, reads and removes', async () => {
   expect(await vault.list()).toEqual([]);
@@ -56,6 +58,20 @@ test('an export is written in parts, replaces one of the same name, and goes wit
   expect([await new File(uri).text(), mimeType]).toEqual(['{"a":1}', 'application/json']);
   await files.clearCache();
   expect(new File(uri).exists).toBe(false);
+});
+
+test('an export is encoded as UTF-8 and keeps its byte order mark', async () => {
+  const exportFile = await files.startExport('dues.csv', 'csv');
+  await exportFile.append('\ufeffé');
+  const bytes = await new File(Paths.cache, 'exports', 'dues.csv').bytes();
+  expect([...bytes]).toEqual([0xef, 0xbb, 0xbf, 0xc3, 0xa9]);
+});
+
+test('an export does not call File.write, whose append mode crashes iOS on a full disk', async () => {
+  const writeSpy = jest.spyOn(File.prototype, 'write');
+  const exportFile = await files.startExport('backup.json', 'json');
+  await exportFile.append('{}');
+  expect(writeSpy).not.toHaveBeenCalled();
 });
 
 test('any file can be chosen, and its size is known before it is read', async () => {
@@ -96,4 +112,65 @@ test.each([
     { base64: 'AAAA' },
     resizes,
   ]);
+});
+
+describe('picker copies', () => {
+  function createFile(...pathSegments) {
+    const file = new File(...pathSegments);
+    file.create({ intermediates: true, overwrite: true });
+    return file;
+  }
+
+  function mockPhotoSelection() {
+    const originalCopy = createFile(Paths.cache, 'ImagePicker', 'original.jpg');
+    const resizedCopy = createFile(Paths.cache, 'ImageManipulator', 'resized.jpg');
+    launchImageLibraryAsync.mockResolvedValue({
+      assets: [{ uri: originalCopy.uri, width: 800, height: 600 }],
+    });
+    ImageManipulator.manipulate.mockReturnValue({
+      renderAsync: async () => ({ saveAsync: async () => ({ uri: resizedCopy.uri, base64: 'AAAA' }) }),
+    });
+    return { originalCopy, resizedCopy };
+  }
+
+  test('takePhoto deletes the cached copies of the photo', async () => {
+    const { originalCopy, resizedCopy } = mockPhotoSelection();
+    await files.takePhoto('gallery');
+    expect(originalCopy.exists).toBe(false);
+    expect(resizedCopy.exists).toBe(false);
+  });
+
+  test('takePhoto returns the photo when the deletion fails', async () => {
+    mockPhotoSelection();
+    jest.spyOn(Directory.prototype, 'delete').mockImplementation(() => {
+      throw new Error('Unable to delete file or directory');
+    });
+    expect(await files.takePhoto('gallery')).toEqual({ base64: 'AAAA' });
+  });
+
+  test.each(['clearPickerCache', 'clearCache'])(
+    '%s deletes the iOS inbox copy of a document',
+    async (methodName) => {
+      const inboxCopy = createFile(
+        Paths.document.parentDirectory,
+        'tmp',
+        'app.paidmark-Inbox',
+        'backup.json',
+      );
+      await files[methodName]();
+      expect(inboxCopy.exists).toBe(false);
+    },
+  );
+
+  test('clearPickerCache keeps other temporary files', async () => {
+    const otherFile = createFile(Paths.document.parentDirectory, 'tmp', 'ReactNative', 'other.bin');
+    await files.clearPickerCache();
+    expect(otherFile.exists).toBe(true);
+  });
+
+  test('clearPickerCache keeps exports, which a share target may still be reading', async () => {
+    const exportFile = createFile(Paths.cache, 'exports', 'backup.json');
+    await files.clearPickerCache();
+    expect(exportFile.exists).toBe(true);
+  });
 });

@@ -32,6 +32,7 @@ export function createPhone({ ledger, device = {}, now = () => new Date(), ...ov
     files: {
       vault: phone.vault,
       clearCache: async () => phone.cache.clear(),
+      clearPickerCache: async () => {},
       startExport: async (name) => ({
         append: async (text) => void phone.cache.set(name, (phone.cache.get(name) ?? '') + text),
         share: async () => {},

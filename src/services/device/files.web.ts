@@ -31,6 +31,8 @@ export function createFiles(space: string): Files {
         },
       };
     },
+    // A browser reads a selected file without copying it.
+    clearPickerCache: async () => undefined,
     clearCache: async () => downloads.splice(0).forEach((href) => URL.revokeObjectURL(href)),
     async shareText(text) {
       if (typeof navigator.share !== 'function')
