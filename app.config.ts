@@ -68,6 +68,7 @@ const config: ExpoConfig = {
     // Mods run in reverse order, so the first plugin has the last word.
     './plugins/withoutPush.ts',
     './plugins/withPrivateStorage.ts',
+    './plugins/withPrivateWidgetImages.ts',
     [
       'expo-splash-screen',
       {

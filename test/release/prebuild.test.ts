@@ -40,6 +40,32 @@ test.each(['PaidmarkSmall', 'PaidmarkMedium'])('Android updates %s every 30 minu
   );
 });
 
+function findProviderElement(className) {
+  return manifest()
+    .match(/<provider [^>]+>/g)
+    ?.find((element) => element.includes(`android:name="${className}"`));
+}
+
+test('Android removes the widget library’s unrestricted image provider', () => {
+  expect(findProviderElement('com.reactnativeandroidwidget.RNWidgetImageProvider')).toContain(
+    'tools:node="remove"',
+  );
+});
+
+test('Android registers the restricted image provider under the library’s authority', () => {
+  const libraryManifest = read(
+    'node_modules/react-native-android-widget/android/src/main/AndroidManifestNew.xml',
+  );
+  const [expectedAuthority] = libraryManifest.match(/android:authorities="[^"]+"/);
+  expect(findProviderElement('app.paidmark.widget.LauncherImageProvider')).toContain(expectedAuthority);
+});
+
+test('the Android project contains the source of the restricted image provider', () => {
+  expect(read('android/app/src/main/java/app/paidmark/widget/LauncherImageProvider.java')).toContain(
+    'package app.paidmark.widget;',
+  );
+});
+
 test('the app asks for exactly these permissions', () => {
   const asked = [
     ...manifest().matchAll(/<uses-permission android:name="[\w.]+\.(\w+)"(?![^>]*tools:node="remove")/g),
