@@ -41,7 +41,8 @@ export function TextField<Values extends FieldValues>({
   const [isFocused, setFocused] = useState(false);
   const fitted = useFittedSize(value, 'input', 0.42);
   const understood = understand?.(value) ?? value;
-  const getInputHeight = (rowCount: number): number => 16 + (17 + 21 * rowCount) * textScale;
+  const labelHeight = 8 + 17 * textScale;
+  const getTextHeight = (rowCount: number): number => 8 + 21 * rowCount * textScale;
 
   function leave(): void {
     setFocused(false);
@@ -66,10 +67,16 @@ export function TextField<Values extends FieldValues>({
         aria-invalid={error !== undefined}
         style={[
           styles.input,
-          { paddingTop: 8 + 17 * textScale },
+          { paddingTop: labelHeight },
           understand && { fontSize: fitted },
-          input.multiline && [styles.tall, { minHeight: getInputHeight(rows) }],
-          maxRows !== undefined && { maxHeight: getInputHeight(maxRows) },
+          input.multiline && [styles.tall, { minHeight: labelHeight + getTextHeight(rows) }],
+          // iOS scrolls text through the padding, so a scrollable input uses a margin to clear the label.
+          maxRows !== undefined && {
+            paddingTop: 0,
+            marginTop: labelHeight,
+            minHeight: getTextHeight(rows),
+            maxHeight: getTextHeight(maxRows),
+          },
         ]}
         {...input}
       />
